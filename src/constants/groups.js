@@ -1,0 +1,2 @@
+/** The activity groups, in display order. */
+export const GROUPS = ['life', 'work', 'self', 'leisure', 'family'];

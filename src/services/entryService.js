@@ -1,0 +1,101 @@
+import {
+  findEntry,
+  listEntriesInRange,
+  listLatestEntries,
+} from '../database/entryRepository';
+import { RuleError } from '../domain/RuleError';
+import { createEntry, updateEntry } from '../domain/entries';
+import { getNeighborRange, planSave } from '../domain/entryEditing';
+import { splitEntry } from '../domain/split';
+import { createWriteContext } from './entryWriter';
+
+async function getEntry(connection, id) {
+  const entry = await findEntry(connection, id);
+  if (!entry) {
+    throw new RuleError('entryNotFound');
+  }
+  return entry;
+}
+
+async function planDraft(
+  connection,
+  { id, fields, source = 'manual', shouldAdjustNeighbors },
+  context,
+) {
+  const storedEntry = id ? await getEntry(connection, id) : null;
+  const entry = storedEntry
+    ? updateEntry(storedEntry, fields, context)
+    : createEntry({ ...fields, source }, context);
+  const nearbyEntries = await listEntriesInRange(
+    connection,
+    getNeighborRange(entry),
+  );
+  return planSave(
+    { entry, storedEntry, nearbyEntries, shouldAdjustNeighbors },
+    context,
+  );
+}
+
+/**
+ * Reads and corrects entries. A draft is { id, fields }: the fields that the user changed in the
+ * entry with that id, or, without id, all fields of a new entry.
+ */
+export function createEntryService(store, entryWriter) {
+  return {
+    listInRange: range =>
+      store.read(connection => listEntriesInRange(connection, range)),
+    listLatest: () => store.read(listLatestEntries),
+    find: id => store.read(connection => findEntry(connection, id)),
+    getLatestChange: entryWriter.getLatestChange,
+    undoChange: entryWriter.undoChange,
+
+    /** Resolves to the entry that saving draft would store, without storing it. */
+    async validateDraft(draft) {
+      const change = await store.read(connection =>
+        planDraft(connection, draft, createWriteContext()),
+      );
+      return change.after[0];
+    },
+
+    /** draft.shouldAdjustNeighbors resolves an overlap by shortening the neighbors. */
+    save: draft =>
+      entryWriter.writeChange((connection, context) =>
+        planDraft(connection, draft, context),
+      ),
+
+    fillGap: ({ gap, fields }) =>
+      entryWriter.writeChange(async (connection, context) => {
+        const change = await planDraft(
+          connection,
+          { fields, source: 'gap' },
+          context,
+        );
+        const [{ startAt, endAt }] = change.after;
+        if (startAt < gap.startAt || endAt > gap.endAt) {
+          throw new RuleError('outsideBounds', {
+            minimum: gap.startAt,
+            maximum: gap.endAt,
+          });
+        }
+        return change;
+      }),
+
+    /** Saves draft and splits it in one transaction. */
+    split: ({ draft, ...parts }) =>
+      entryWriter.writeChange(async (connection, context) => {
+        const { before, after } = await planDraft(connection, draft, context);
+        return {
+          kind: 'split',
+          before,
+          after: splitEntry(after[0], parts, context),
+        };
+      }),
+
+    remove: id =>
+      entryWriter.writeChange(async connection => ({
+        kind: 'delete',
+        before: [await getEntry(connection, id)],
+        after: [],
+      })),
+  };
+}

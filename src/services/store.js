@@ -1,0 +1,23 @@
+import { createEmitter } from './emitter';
+
+/**
+ * The services' one way to the database. Every commit is announced as { tableNames, result },
+ * which refreshes the screens, the widget and the undo state.
+ * Table names: 'activities', 'entries', 'reminders', 'settings', 'deviceState'.
+ */
+export function createStore(database) {
+  const commits = createEmitter();
+  return {
+    read: database.withConnection,
+    write: (tableNames, operation) =>
+      database.transaction(operation, result =>
+        commits.emit({ tableNames, result }),
+      ),
+    subscribe: commits.subscribe,
+  };
+}
+
+/** True if a commit changed entries or activities. */
+export function isLogCommit({ tableNames }) {
+  return tableNames.includes('entries') || tableNames.includes('activities');
+}

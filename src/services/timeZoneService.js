@@ -1,0 +1,47 @@
+import {
+  getDeviceState,
+  setDeviceState,
+} from '../database/deviceStateRepository';
+
+/** Hermes caches the time zone until its runtime restarts, so a zone change needs a reload. */
+export function createTimeZoneService(store, systemTimeZone) {
+  let lockCount = 0;
+  let isReloadDeferred = false;
+
+  function storeReloadedOffset(utcOffset) {
+    return store.write(['deviceState'], connection =>
+      setDeviceState(connection, 'reloadedUtcOffset', utcOffset),
+    );
+  }
+
+  /** Reloads the runtime if its UTC offset is not the system's: once per change, and not while locked. */
+  async function synchronize() {
+    const systemOffset = await systemTimeZone.getUtcOffsetMinutes();
+    const { reloadedUtcOffset } = await store.read(getDeviceState);
+    const isStale = systemOffset + new Date().getTimezoneOffset() !== 0;
+    if (!isStale) {
+      if (reloadedUtcOffset !== null) {
+        await storeReloadedOffset(null);
+      }
+      return;
+    }
+    isReloadDeferred = lockCount > 0;
+    if (!isReloadDeferred && reloadedUtcOffset !== systemOffset) {
+      await storeReloadedOffset(systemOffset);
+      await systemTimeZone.reloadRuntime();
+    }
+  }
+
+  /** Defers reloads until the returned async function is called. */
+  function lockReload() {
+    lockCount += 1;
+    return async () => {
+      lockCount -= 1;
+      if (lockCount === 0 && isReloadDeferred) {
+        await synchronize();
+      }
+    };
+  }
+
+  return { synchronize, lockReload };
+}
