@@ -1,0 +1,29 @@
+const CACHE_URI = 'file:///cache/';
+
+export function createFakeFileSystem() {
+  /** The text of each file, by URI. */
+  const files = new Map();
+
+  function getFileText(uri) {
+    if (!files.has(uri)) {
+      throw new Error(`ENOENT: no such file: ${uri}`);
+    }
+    return files.get(uri);
+  }
+
+  return {
+    files,
+    writeCacheFile: jest.fn(async (fileName, text) => {
+      const uri = CACHE_URI + encodeURIComponent(fileName);
+      files.set(uri, text);
+      return uri;
+    }),
+    readTextFile: jest.fn(async uri => getFileText(uri)),
+    getFileSize: jest.fn(async uri => Buffer.byteLength(getFileText(uri))),
+    deleteFile: jest.fn(async uri => {
+      getFileText(uri);
+      files.delete(uri);
+    }),
+    clearCache: jest.fn(async () => files.clear()),
+  };
+}

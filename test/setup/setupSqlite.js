@@ -1,0 +1,3 @@
+import { loadSqlJs } from '../fakes/createFakeSqlite';
+
+beforeAll(loadSqlJs);
