@@ -1,0 +1,5 @@
+import { subscribeToDeviceEvent } from './deviceEvents';
+
+export const deepLinks = {
+  subscribe: listener => subscribeToDeviceEvent('deepLink', listener),
+};

@@ -1,0 +1,5 @@
+import { downloadCacheFile } from './fileCache';
+
+export const shareSheet = {
+  shareFile: async ({ uri }) => downloadCacheFile(uri),
+};

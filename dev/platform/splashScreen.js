@@ -1,0 +1,3 @@
+export const splashScreen = {
+  hide: async () => document.getElementById('splash')?.remove(),
+};
