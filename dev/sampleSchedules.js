@@ -3,6 +3,7 @@
  * null for unlogged time. Slots are at least ten minutes apart, which exceeds the random offsets.
  */
 export const WEEKDAY_SCHEDULE = [
+  ['05:25', 'childcare', 'socialMedia'],
   ['05:40', 'running', 'exercise', 'exercise'],
   ['06:10', 'bathing'],
   ['06:25', 'childcare'],
