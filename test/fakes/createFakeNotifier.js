@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { listTriggers } from '../../src/domain/reminderTriggers';
+import { isInDueMinute, listTriggers } from '../../src/domain/reminderTriggers';
 
-export function createFakeNotifier() {
+export function createFakeNotifier(runningNotifier) {
   /** The { id, time, weekdays, message } of each trigger, by notification id. */
   const scheduled = new Map();
   /** Every { notificationId, message } on display. */
@@ -21,17 +21,17 @@ export function createFakeNotifier() {
       canScheduleExactAlarms: notifier.canScheduleExactAlarms,
     })),
 
-    schedule: jest.fn(async ({ id, time, weekdays, message }) =>
-      listTriggers({ id, weekdays }).map(trigger => {
-        scheduled.set(trigger.notificationId, {
-          id,
-          time,
-          weekdays: trigger.weekdays,
-          message,
-        });
-        return trigger.notificationId;
-      }),
-    ),
+    schedule: jest.fn(async (reminder, { isReconciling = false } = {}) => {
+      const { id, time, message } = reminder;
+      const triggers = listTriggers(reminder);
+      for (const { notificationId, weekdays } of triggers) {
+        scheduled.set(notificationId, { id, time, weekdays, message });
+      }
+      if (!isReconciling && isInDueMinute(reminder, Date.now())) {
+        displayed.push({ notificationId: `${id}:now`, message });
+      }
+      return triggers.map(trigger => trigger.notificationId);
+    }),
 
     cancel: jest.fn(async notificationIds => {
       notificationIds.forEach(id => scheduled.delete(id));
@@ -40,6 +40,7 @@ export function createFakeNotifier() {
     cancelAll: jest.fn(async () => {
       scheduled.clear();
       displayed.length = 0;
+      runningNotifier.notification = null;
     }),
 
     getScheduledIds: jest.fn(async () => [...scheduled.keys()]),

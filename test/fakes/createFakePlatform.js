@@ -22,13 +22,14 @@ import { loadDatabaseDriver } from './loadDatabaseDriver';
 export function createFakePlatform({ databaseBytes } = {}) {
   const sqlite = createFakeSqlite({ databaseBytes });
   const fileSystem = createFakeFileSystem();
+  const runningNotifier = createFakeRunningNotifier();
   return {
     sqlite,
     databaseDriver: {
       open: () => loadDatabaseDriver(sqlite.nativeModule).open(),
     },
-    notifier: createFakeNotifier(),
-    runningNotifier: createFakeRunningNotifier(),
+    notifier: createFakeNotifier(runningNotifier),
+    runningNotifier,
     widgetStore: createFakeWidgetStore(),
     systemTimeZone: createFakeSystemTimeZone(),
     fileSystem,

@@ -1,0 +1,7 @@
+import BootSplash from 'react-native-bootsplash';
+
+export const splashScreen = {
+  hide() {
+    return BootSplash.hide({ fade: true });
+  },
+};

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+
+export const systemSettings = {
+  openAppSettings() {
+    return Linking.openSettings();
+  },
+};
