@@ -4,6 +4,6 @@ export function createFakeSystemTimeZone() {
     getUtcOffsetMinutes: jest.fn(
       async () => 0 - new Date().getTimezoneOffset(),
     ),
-    reloadRuntime: jest.fn(),
+    reloadRuntime: jest.fn(async () => {}),
   };
 }

@@ -1,10 +1,12 @@
 import { NativeModules } from 'react-native';
 
+const eventEmitterMethods = { addListener() {}, removeListeners() {} };
+
 // Importing this module installs the fake, so import it before the adapter.
 export const nativeCameraRoll = {
-  addListener() {},
-  removeListeners() {},
+  ...eventEmitterMethods,
   saveToCameraRoll: jest.fn(),
 };
 
 NativeModules.RNCCameraRoll = nativeCameraRoll;
+NativeModules.RNCCameraRollPermission = eventEmitterMethods;
