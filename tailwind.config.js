@@ -18,6 +18,12 @@ const toVariables = colors =>
 module.exports = {
   content: ['./src/**/*.{js,jsx}'],
   presets: [require('nativewind/preset')],
+  // These set a CSS variable beside each color, and NativeWind remounts a view that gains one.
+  corePlugins: {
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -92,6 +92,9 @@ export const FONT_SIZES = {
   micro: [11, 15],
 };
 
+export const PAGE_MARGIN = 16;
+export const TAB_BAR_HEIGHT = 68;
+
 export const RADII = { tile: 18, card: 24, sheet: 28 };
 
 export const SHADOWS = {

@@ -6,8 +6,9 @@ import {
 import { RuleError } from '../domain/RuleError';
 import { createEntry, updateEntry } from '../domain/entries';
 import { getNeighborRange, planSave } from '../domain/entryEditing';
+import { getNewEntryRange } from '../domain/gaps';
+import { getDayRange } from '../domain/periods';
 import { splitEntry } from '../domain/split';
-import { createWriteContext } from './entryWriter';
 
 async function getEntry(connection, id) {
   const entry = await findEntry(connection, id);
@@ -44,15 +45,30 @@ export function createEntryService(store, entryWriter) {
   return {
     listInRange: range =>
       store.read(connection => listEntriesInRange(connection, range)),
-    listLatest: () => store.read(listLatestEntries),
+
+    /** Resolves to the last two entries and the change that can be undone, or null. */
+    getLatest: () =>
+      store.read(async connection => ({
+        entries: await listLatestEntries(connection),
+        change: entryWriter.getLatestChange(),
+      })),
+
+    /** Resolves to the range with which a new entry on the day of dayAt is prefilled. */
+    async getNewEntryRange(dayAt) {
+      const dayRange = getDayRange(dayAt);
+      const entries = await store.read(connection =>
+        listEntriesInRange(connection, dayRange),
+      );
+      return getNewEntryRange(entries, dayRange, Date.now());
+    },
+
     find: id => store.read(connection => findEntry(connection, id)),
-    getLatestChange: entryWriter.getLatestChange,
     undoChange: entryWriter.undoChange,
 
     /** Resolves to the entry that saving draft would store, without storing it. */
     async validateDraft(draft) {
-      const change = await store.read(connection =>
-        planDraft(connection, draft, createWriteContext()),
+      const change = await entryWriter.previewChange((connection, context) =>
+        planDraft(connection, draft, context),
       );
       return change.after[0];
     },

@@ -7,6 +7,7 @@ import {
   setOnboardingDone,
   setWeekStart,
 } from '../database/settingsRepository';
+import { toggleItem } from '../domain/lists';
 
 export function createSettingsService(store) {
   return {
@@ -21,9 +22,7 @@ export function createSettingsService(store) {
     toggleGroup: group =>
       store.write(['deviceState'], async connection => {
         const { collapsedGroups } = await getDeviceState(connection);
-        const nextGroups = collapsedGroups.includes(group)
-          ? collapsedGroups.filter(other => other !== group)
-          : [...collapsedGroups, group];
+        const nextGroups = toggleItem(collapsedGroups, group);
         await setDeviceState(connection, 'collapsedGroups', nextGroups);
       }),
   };

@@ -1,0 +1,48 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorScreen from './components/ErrorScreen';
+import ToastHost from './components/ToastHost';
+import { PlatformContext } from './context/PlatformContext';
+import QueryProvider from './context/QueryProvider';
+import { ServicesContext } from './context/ServicesContext';
+import { t } from './localization/i18n';
+import LaunchGate from './stacks/LaunchGate';
+import Navigation from './stacks/Navigation';
+
+function renderErrorScreen({ resetErrorBoundary }) {
+  return (
+    <ErrorScreen
+      title={t('errorScreen.renderTitle')}
+      body={t('errorScreen.renderBody')}
+      onRetry={() => resetErrorBoundary()}
+    />
+  );
+}
+
+export default function App({ platform, services }) {
+  const isDark = useColorScheme() === 'dark';
+
+  return (
+    <PlatformContext value={platform}>
+      <ServicesContext value={services}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <ErrorBoundary fallbackRender={renderErrorScreen}>
+              <QueryProvider>
+                <LaunchGate>
+                  <Navigation />
+                </LaunchGate>
+              </QueryProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ServicesContext>
+    </PlatformContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,20 @@
+import { usePlatform } from '../context/PlatformContext';
+import { t } from '../localization/i18n';
+import ConfirmSheet from './ConfirmSheet';
+
+/** Explains a denied permission, with a link to the app's system settings. */
+export default function PermissionSheet({ title, body, onClose }) {
+  const { systemSettings } = usePlatform();
+
+  return (
+    <ConfirmSheet
+      title={title}
+      body={body}
+      confirmLabel={t('common.openSettings')}
+      cancelLabel={t('common.later')}
+      action={() => systemSettings.openAppSettings()}
+      errorKey="errors.openSettingsFailed"
+      onClose={onClose}
+    />
+  );
+}

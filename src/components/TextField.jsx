@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { countCodePoints } from '../domain/text';
+import { useThemeColors } from '../hooks/useThemeColors';
+import AppText from './AppText';
+
+function getBorderClass(isInvalid, isFocused) {
+  if (isInvalid) {
+    return 'border-danger';
+  }
+  return isFocused ? 'border-primary' : 'border-border';
+}
+
+/**
+ * A text input with its label, unless isLabelHidden, and a counter if lengthLimit is given.
+ * The limit counts code points and is enforced on save, so that pasted text is never cut.
+ */
+export default function TextField({
+  label,
+  isLabelHidden = false,
+  value,
+  lengthLimit,
+  isInvalid = false,
+  multiline = false,
+  ...inputProps
+}) {
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCodePoints(value);
+  const isTooLong = length > lengthLimit;
+  const counter =
+    lengthLimit && (length > 0 || !isLabelHidden) ? (
+      <AppText
+        variant="tile"
+        weight="medium"
+        tone={isTooLong ? 'danger' : 'textMuted'}
+        isTabular
+        className="self-end"
+      >
+        {length}/{lengthLimit}
+      </AppText>
+    ) : null;
+
+  return (
+    <View
+      className={`rounded-tile border bg-surface px-4 ${getBorderClass(
+        isInvalid || isTooLong,
+        isFocused,
+      )}`}
+    >
+      {!isLabelHidden && (
+        <View className="-mb-2 flex-row justify-between pt-2.5">
+          <AppText variant="caption" tone="textMuted" className="shrink">
+            {label}
+          </AppText>
+          {counter}
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        value={value}
+        multiline={multiline}
+        textAlignVertical={multiline ? 'top' : 'center'}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.primary}
+        maxFontSizeMultiplier={2}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        className={`px-0 font-sans-medium text-[16px] text-text ${
+          multiline ? 'min-h-[96px] py-3' : 'min-h-[46px] py-2'
+        }`}
+        {...inputProps}
+      />
+      {isLabelHidden && counter && <View className="pb-2">{counter}</View>}
+    </View>
+  );
+}

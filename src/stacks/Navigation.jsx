@@ -1,0 +1,29 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { usePlatform } from '../context/PlatformContext';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { useThemeColors } from '../hooks/useThemeColors';
+import CommandProvider from './CommandProvider';
+import RootStack from './RootStack';
+
+export default function Navigation() {
+  const { splashScreen } = usePlatform();
+  const { background } = useThemeColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  useAppLifecycle();
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => splashScreen.hide()}
+    >
+      <CommandProvider>
+        <RootStack />
+      </CommandProvider>
+    </NavigationContainer>
+  );
+}
