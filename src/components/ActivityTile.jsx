@@ -1,17 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { SHADOWS, getTintColor } from '../constants/theme';
+import { SHADOWS, getSelectedStyle } from '../constants/theme';
 import AppText from './AppText';
 import Emoji from './Emoji';
 import SpringPressable from './SpringPressable';
 import { getEditOnLongPressProps } from './longPressProps';
 
 function ActivityTile({ activity, width, isSelected, onPress, onEdit }) {
-  const selectedStyle = {
-    borderColor: activity.color,
-    backgroundColor: getTintColor(activity.color),
-  };
-
   return (
     <SpringPressable
       role="button"
@@ -21,7 +16,7 @@ function ActivityTile({ activity, width, isSelected, onPress, onEdit }) {
       className={`min-h-[78px] grow items-center rounded-tile border-2 pb-1 pt-1 ${
         isSelected ? '' : 'border-surface bg-surface'
       }`}
-      style={isSelected ? selectedStyle : SHADOWS.card}
+      style={isSelected ? getSelectedStyle(activity.color) : SHADOWS.card}
       onPress={() => onPress(activity)}
       {...getEditOnLongPressProps(activity, onEdit)}
     >

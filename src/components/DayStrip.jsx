@@ -1,15 +1,21 @@
 import { View } from 'react-native';
+import { MINUTE_MS } from '../constants/time';
 import { sumDurations } from '../domain/totals';
 import { useActivityLookup } from '../hooks/coreQueries';
 import { formatDuration } from '../localization/formatDurations';
 import { t } from '../localization/i18n';
 import AppText from './AppText';
 
+// A separator would hide most of a shorter segment.
+const MIN_SEPARATED_MS = 15 * MINUTE_MS;
 const LABELED_HOURS = [0, 6, 12, 18, 24];
 
 /** A day as a 24-hour bar, with each of segments (see clipEntries) in its activity's color. */
 export default function DayStrip({ dayRange, segments, isOnBrand = false }) {
   const getActivity = useActivityLookup();
+  const separatorClasses = isOnBrand
+    ? 'border-r border-brand'
+    : 'border-r border-surface';
   const toPercent = durationMs =>
     `${(100 * durationMs) / (dayRange.endAt - dayRange.startAt)}%`;
 
@@ -29,7 +35,9 @@ export default function DayStrip({ dayRange, segments, isOnBrand = false }) {
         {segments.map(({ entry, startAt, endAt }) => (
           <View
             key={entry.id}
-            className="absolute h-full min-w-[1px]"
+            className={`absolute h-full min-w-[1px] ${
+              endAt - startAt >= MIN_SEPARATED_MS ? separatorClasses : ''
+            }`}
             style={{
               left: toPercent(startAt - dayRange.startAt),
               width: toPercent(endAt - startAt),

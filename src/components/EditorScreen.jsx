@@ -13,7 +13,8 @@ import StackScreen from './StackScreen';
 
 /**
  * A form with its Save button above the keyboard. It asks before unsaved changes are lost, and
- * closes once isFinished. error is one that belongs to no field.
+ * closes once isFinished. error is one that belongs to no field; topFieldError is one that is shown
+ * beside a field at the top, which is then scrolled into view.
  */
 export default function EditorScreen({
   title,
@@ -21,6 +22,7 @@ export default function EditorScreen({
   isSaving,
   isFinished,
   error,
+  topFieldError,
   onSave,
   children,
 }) {
@@ -38,6 +40,12 @@ export default function EditorScreen({
       navigation.goBack();
     }
   }, [isFinished, navigation]);
+
+  useEffect(() => {
+    if (topFieldError) {
+      scrollRef.current.scrollTo({ y: 0 });
+    }
+  }, [topFieldError, scrollRef]);
 
   function handleSave() {
     if (!isSaving && !isFinished) {

@@ -10,6 +10,11 @@ const TOAST_CONFIG = {
 export default function ToastHost() {
   const { clearance } = useTabBarLayout();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={clearance} />
+    <Toast
+      type="app"
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={clearance}
+    />
   );
 }

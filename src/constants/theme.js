@@ -106,3 +106,8 @@ export const SHADOWS = {
 export function getTintColor(hexColor) {
   return `${hexColor}26`;
 }
+
+/** Returns the border and background of a selected tile or chip. */
+export function getSelectedStyle(hexColor) {
+  return { borderColor: hexColor, backgroundColor: getTintColor(hexColor) };
+}

@@ -17,17 +17,20 @@ export function getNameKey({ group, name }) {
 export function validateActivityName(activity, activities) {
   const nameLength = countCodePoints(activity.name);
   if (nameLength === 0) {
-    throw new RuleError('nameRequired');
+    throw new RuleError('nameRequired', { field: 'name' });
   }
   if (nameLength > MAX_ACTIVITY_NAME_LENGTH) {
-    throw new RuleError('nameTooLong', { maxLength: MAX_ACTIVITY_NAME_LENGTH });
+    throw new RuleError('nameTooLong', {
+      field: 'name',
+      maxLength: MAX_ACTIVITY_NAME_LENGTH,
+    });
   }
   const nameKey = getNameKey(activity);
   const duplicate = activities.find(
     other => other.id !== activity.id && getNameKey(other) === nameKey,
   );
   if (duplicate) {
-    throw new RuleError('duplicateName', { duplicate });
+    throw new RuleError('duplicateName', { field: 'name', duplicate });
   }
 }
 

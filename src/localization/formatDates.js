@@ -10,11 +10,14 @@ export function formatTime(timestamp) {
   return lightFormat(timestamp, 'HH:mm');
 }
 
-/** "08:05 – 09:30". An end at the next midnight reads "24:00". */
-export function formatTimeRange({ startAt, endAt }) {
-  const endText =
-    endAt === getDayStart(startAt, 1) ? '24:00' : formatTime(endAt);
-  return `${formatTime(startAt)} – ${endText}`;
+/** "09:30". An end at the midnight after startAt reads "24:00". */
+export function formatEndTime({ startAt, endAt }) {
+  return endAt === getDayStart(startAt, 1) ? '24:00' : formatTime(endAt);
+}
+
+/** "08:05 – 09:30" */
+export function formatTimeRange(range) {
+  return `${formatTime(range.startAt)} – ${formatEndTime(range)}`;
 }
 
 /** "Thứ Năm" */
@@ -67,4 +70,11 @@ export function formatTimeWithDay(timestamp, referenceAt) {
         time,
         date: formatNumericDate(timestamp, referenceAt),
       });
+}
+
+/** "Tháng 1", or "1/2026" outside the year of now. */
+export function formatMonth(timestamp, now) {
+  return isSameYear(timestamp, now)
+    ? t('dates.month', { month: new Date(timestamp).getMonth() + 1 })
+    : lightFormat(timestamp, 'M/yyyy');
 }

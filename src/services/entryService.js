@@ -8,7 +8,7 @@ import { createEntry, updateEntry } from '../domain/entries';
 import { getNeighborRange, planSave } from '../domain/entryEditing';
 import { getNewEntryRange } from '../domain/gaps';
 import { getDayRange } from '../domain/periods';
-import { splitEntry } from '../domain/split';
+import { getSplitBounds, splitEntry } from '../domain/split';
 
 async function getEntry(connection, id) {
   const entry = await findEntry(connection, id);
@@ -53,24 +53,33 @@ export function createEntryService(store, entryWriter) {
         change: entryWriter.getLatestChange(),
       })),
 
-    /** Resolves to the range with which a new entry on the day of dayAt is prefilled. */
-    async getNewEntryRange(dayAt) {
+    /** Resolves to the fields with which a new entry on the day of dayAt is prefilled. */
+    async getNewEntry(dayAt) {
       const dayRange = getDayRange(dayAt);
       const entries = await store.read(connection =>
         listEntriesInRange(connection, dayRange),
       );
-      return getNewEntryRange(entries, dayRange, Date.now());
+      return {
+        activityId: null,
+        note: '',
+        ...getNewEntryRange(entries, dayRange, Date.now()),
+      };
     },
 
-    find: id => store.read(connection => findEntry(connection, id)),
+    get: id => store.read(connection => getEntry(connection, id)),
     undoChange: entryWriter.undoChange,
 
-    /** Resolves to the entry that saving draft would store, without storing it. */
-    async validateDraft(draft) {
+    /** Validates draft without saving it. Resolves to the entry that a split would divide, and its bounds. */
+    async prepareSplit(draft) {
       const change = await entryWriter.previewChange((connection, context) =>
         planDraft(connection, draft, context),
       );
-      return change.after[0];
+      const [entry] = change.after;
+      const bounds = getSplitBounds(entry, Date.now());
+      if (!bounds) {
+        throw new RuleError('splitOutOfRange');
+      }
+      return { entry, bounds };
     },
 
     /** draft.shouldAdjustNeighbors resolves an overlap by shortening the neighbors. */

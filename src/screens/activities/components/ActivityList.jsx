@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import ActivityIcon from '../../../components/ActivityIcon';
+import ListCard from '../../../components/ListCard';
+import ListRow from '../../../components/ListRow';
+import { t } from '../../../localization/i18n';
+import Badge from './Badge';
+
+export default function ActivityList({ activities }) {
+  const navigation = useNavigation();
+
+  function renderRow(activity) {
+    const originLabel = activity.isPreset
+      ? t('activities.preset')
+      : t('activities.custom');
+    const hiddenLabel = activity.hidden ? t('activities.hidden') : null;
+    return (
+      <ListRow
+        key={activity.id}
+        aria-label={[activity.name, originLabel, hiddenLabel]
+          .filter(Boolean)
+          .join(', ')}
+        leading={<ActivityIcon activity={activity} />}
+        title={activity.name}
+        caption={activity.archived ? t(`groups.${activity.group}`) : null}
+        trailing={
+          <View className="items-end gap-0.5">
+            {hiddenLabel && <Badge label={hiddenLabel} />}
+            <Badge label={originLabel} isHighlighted={!activity.isPreset} />
+          </View>
+        }
+        onPress={() =>
+          navigation.navigate('ActivityEdit', { activityId: activity.id })
+        }
+      />
+    );
+  }
+
+  return <ListCard>{activities.map(renderRow)}</ListCard>;
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import QueryFallback from '../../../components/QueryFallback';
+import { PAGE_MARGIN } from '../../../constants/theme';
+import { buildTimelineRows } from '../../../domain/gaps';
+import { useActivityLookup } from '../../../hooks/coreQueries';
+import { useEntriesInRange } from '../../../hooks/useEntriesInRange';
+import DayTotalsCard from './DayTotalsCard';
+import EmptyDay from './EmptyDay';
+import FillGapSheet from './FillGapSheet';
+import TimelineRow from './TimelineRow';
+
+export default function DayTimeline({ dayRange, now }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const getActivity = useActivityLookup();
+  const query = useEntriesInRange(dayRange);
+  const [openGap, setOpenGap] = useState(null);
+  const isToday = now < dayRange.endAt;
+  const scrollRef = useRef(null);
+  const shouldScrollToEndRef = useRef(isToday);
+
+  function handleContentSizeChange() {
+    if (shouldScrollToEndRef.current) {
+      shouldScrollToEndRef.current = false;
+      scrollRef.current.scrollToEnd({ animated: false });
+    }
+  }
+
+  function openRow({ entry, startAt, endAt }) {
+    if (entry) {
+      navigation.navigate('EntryEdit', { entryId: entry.id });
+    } else {
+      setOpenGap({ startAt, endAt });
+    }
+  }
+
+  if (!query.data?.length) {
+    return (
+      <ScrollView contentContainerClassName="px-4 py-8">
+        {query.data ? (
+          <EmptyDay dayAt={dayRange.startAt} isToday={isToday} now={now} />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <DayTotalsCard entries={query.data} dayRange={dayRange} now={now} />
+      <ScrollView ref={scrollRef} onContentSizeChange={handleContentSizeChange}>
+        <View
+          className="gap-2 px-4 pt-1"
+          style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}
+        >
+          {buildTimelineRows(query.data, dayRange, now).map(row => (
+            <TimelineRow
+              key={row.entry?.id ?? row.startAt}
+              row={row}
+              activity={row.entry && getActivity(row.entry.activityId)}
+              dayRange={dayRange}
+              onPress={() => openRow(row)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      {openGap && (
+        <FillGapSheet gap={openGap} onClose={() => setOpenGap(null)} />
+      )}
+    </>
+  );
+}

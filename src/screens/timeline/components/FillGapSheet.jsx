@@ -1,0 +1,126 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import ErrorMessage from '../../../components/ErrorMessage';
+import Sheet from '../../../components/Sheet';
+import TextField from '../../../components/TextField';
+import TimeFieldRow from '../../../components/TimeFieldRow';
+import { MAX_NOTE_LENGTH } from '../../../constants/limits';
+import { useServices } from '../../../context/ServicesContext';
+import { keepUnchangedTime } from '../../../domain/pickedTime';
+import { useChangeToast } from '../../../hooks/useChangeToast';
+import { useFormValues } from '../../../hooks/useFormValues';
+import { formatEndTime, formatTime } from '../../../localization/formatDates';
+import { formatDuration } from '../../../localization/formatDurations';
+import { t } from '../../../localization/i18n';
+import { useBoundedTime } from '../useBoundedTime';
+import ActivityPicker from './ActivityPicker';
+import DiscardQuestion from './DiscardQuestion';
+
+/** Tapping an activity saves, so the times and the note stand above the activities. */
+export default function FillGapSheet({ gap, onClose }) {
+  const services = useServices();
+  const showChangeToast = useChangeToast();
+  const sheetRef = useRef(null);
+  const { values, hasChanges, setFields } = useFormValues({ ...gap, note: '' });
+  const { placeTime, boundsError } = useBoundedTime({
+    minimum: gap.startAt,
+    maximum: gap.endAt,
+  });
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const fill = useMutation({
+    mutationFn: activity =>
+      services.entries.fillGap({
+        gap,
+        fields: { ...values, activityId: activity.id },
+      }),
+    onSuccess: change => sheetRef.current.close(() => showChangeToast(change)),
+  });
+
+  function changeFields(fields) {
+    fill.reset();
+    setFields(fields);
+  }
+
+  function buildTimeField(name, label, timeText) {
+    return {
+      label,
+      timeText,
+      value: values[name],
+      isInvalid: fill.error?.params?.field === name,
+      onChange: pickedAt =>
+        changeFields({
+          [name]: keepUnchangedTime(
+            placeTime(pickedAt, values[name]),
+            gap[name],
+          ),
+        }),
+    };
+  }
+
+  function handleSelect(activity) {
+    if (!fill.isPending && !fill.isSuccess) {
+      fill.mutate(activity);
+    }
+  }
+
+  function canClose() {
+    setIsAskingToDiscard(hasChanges);
+    return !hasChanges;
+  }
+
+  const error = fill.error ?? boundsError;
+  const discardQuestion = (
+    <DiscardQuestion
+      onCancel={() => setIsAskingToDiscard(false)}
+      onConfirm={() => sheetRef.current.close()}
+    />
+  );
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={t('fillGap.title')}
+      subtitle={t('fillGap.subtitle', {
+        duration: formatDuration(Math.max(0, values.endAt - values.startAt)),
+      })}
+      isTall
+      hasDragControls
+      footer={
+        isAskingToDiscard
+          ? discardQuestion
+          : error && <ErrorMessage error={error} />
+      }
+      canClose={canClose}
+      onClose={onClose}
+    >
+      <ActivityPicker
+        startAt={gap.startAt}
+        onSelect={handleSelect}
+        header={
+          <View className="mb-1.5 gap-2.5">
+            <TimeFieldRow
+              fields={[
+                buildTimeField(
+                  'startAt',
+                  t('fillGap.from'),
+                  formatTime(values.startAt),
+                ),
+                buildTimeField('endAt', t('fillGap.to'), formatEndTime(values)),
+              ]}
+            />
+            <TextField
+              label={t('entry.note')}
+              placeholder={t('entry.notePlaceholder')}
+              isLabelHidden
+              lengthLimit={MAX_NOTE_LENGTH}
+              returnKeyType="done"
+              value={values.note}
+              onChangeText={note => changeFields({ note })}
+            />
+          </View>
+        }
+      />
+    </Sheet>
+  );
+}

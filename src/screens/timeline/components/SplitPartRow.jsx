@@ -1,0 +1,28 @@
+import ActivityIcon from '../../../components/ActivityIcon';
+import ListRow from '../../../components/ListRow';
+import { formatShortDuration } from '../../../localization/formatDurations';
+import { formatRowTimes } from '../formatRowTimes';
+
+export default function SplitPartRow({
+  label,
+  activity,
+  range,
+  dayRange,
+  onPress,
+}) {
+  const timesText = formatRowTimes(range, dayRange);
+  const durationText =
+    range.endAt === null
+      ? null
+      : formatShortDuration(range.endAt - range.startAt);
+
+  return (
+    <ListRow
+      aria-label={`${label}: ${activity.name}, ${timesText}`}
+      leading={<ActivityIcon activity={activity} />}
+      title={activity.name}
+      caption={[label, timesText, durationText].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}

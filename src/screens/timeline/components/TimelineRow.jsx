@@ -1,0 +1,88 @@
+import { Pressable, View } from 'react-native';
+import ActivityIcon from '../../../components/ActivityIcon';
+import AppText from '../../../components/AppText';
+import { SHADOWS } from '../../../constants/theme';
+import { formatTime } from '../../../localization/formatDates';
+import {
+  formatDuration,
+  formatShortDuration,
+} from '../../../localization/formatDurations';
+import { t } from '../../../localization/i18n';
+import { formatRowTimes } from '../formatRowTimes';
+import PlusBadge from './PlusBadge';
+
+const SURFACE_CLASSES = {
+  entry: 'border-surface bg-surface',
+  running: 'border-primary bg-surface',
+  gap: 'border-dashed border-text-muted',
+};
+
+function getRowKind({ entry }) {
+  if (!entry) {
+    return 'gap';
+  }
+  return entry.endAt === null ? 'running' : 'entry';
+}
+
+/** An entry, or a gap if activity is null. See buildTimelineRows for row. */
+export default function TimelineRow({ row, activity, dayRange, onPress }) {
+  const kind = getRowKind(row);
+  const title = activity?.name ?? t('common.unlogged');
+  const timesText = formatRowTimes(row.entry ?? row, dayRange);
+  const note = row.entry?.note;
+  const durationMs = row.endAt - row.startAt;
+  const tone = kind === 'gap' ? 'textMuted' : 'text';
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <AppText
+        aria-hidden
+        variant="tile"
+        tone="textMuted"
+        isTabular
+        maxFontSizeMultiplier={1.3}
+        className="min-w-[38px]"
+      >
+        {formatTime(row.startAt)}
+      </AppText>
+      <Pressable
+        role="button"
+        aria-label={[title, timesText, formatDuration(durationMs), note]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityHint={
+          kind === 'gap' ? t('timeline.gapHint') : t('entry.editTitle')
+        }
+        onPress={onPress}
+        className={`min-h-[60px] flex-1 flex-row items-center gap-2.5 rounded-[22px] border py-2 pl-2.5 pr-3.5 active:opacity-70 ${SURFACE_CLASSES[kind]}`}
+        style={kind === 'gap' ? null : SHADOWS.card}
+      >
+        {activity ? <ActivityIcon activity={activity} /> : <PlusBadge />}
+        <View className="flex-1">
+          <AppText weight="bold" tone={tone} numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText
+            variant="caption"
+            tone={kind === 'running' ? 'primary' : 'textMuted'}
+          >
+            {timesText}
+          </AppText>
+          {note ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {note}
+            </AppText>
+          ) : null}
+        </View>
+        <AppText
+          variant="caption"
+          weight="bold"
+          tone={tone}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatShortDuration(durationMs)}
+        </AppText>
+      </Pressable>
+    </View>
+  );
+}

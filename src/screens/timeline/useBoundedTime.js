@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { RuleError } from '../../domain/RuleError';
+import { placeTimeInBounds } from '../../domain/pickedTime';
+
+/**
+ * Keeps picked times within bounds { minimum, maximum }, which Android's picker ignores.
+ * boundsError explains the latest pick if it had to be moved.
+ */
+export function useBoundedTime(bounds) {
+  const [boundsError, setBoundsError] = useState(null);
+
+  function placeTime(pickedAt, currentTime) {
+    const { time, isClamped } = placeTimeInBounds(
+      pickedAt,
+      currentTime,
+      bounds,
+    );
+    setBoundsError(isClamped ? new RuleError('outsideBounds', bounds) : null);
+    return time;
+  }
+
+  return {
+    placeTime,
+    boundsError,
+    clearBoundsError: () => setBoundsError(null),
+  };
+}
