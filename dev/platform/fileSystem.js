@@ -6,11 +6,14 @@ import {
 } from './fileCache';
 
 export const fileSystem = {
-  writeCacheFile: async (fileName, text) =>
-    addCacheFile(new File([text], fileName)),
-  // The phone rejects invalid UTF-8 and keeps a byte order mark; File.text() does neither.
+  async writeCacheFile(fileName, writeContent) {
+    const parts = [];
+    await writeContent(async text => parts.push(text));
+    return addCacheFile(new File(parts, fileName));
+  },
+  // The phone keeps a byte order mark, which File.text() drops.
   readTextFile: async uri =>
-    new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(
+    new TextDecoder('utf-8', { ignoreBOM: true }).decode(
       await getCacheFile(uri).arrayBuffer(),
     ),
   getFileSize: async uri => getCacheFile(uri).size,

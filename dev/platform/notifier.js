@@ -1,23 +1,22 @@
+import {
+  getNextOccurrence,
+  isInDueMinute,
+  listTriggers,
+} from '../../src/domain/reminderTriggers';
 import { readDeviceState, writeDeviceState } from '../deviceState';
 import { showSystemBanner } from './systemBanner';
 
 const POLL_INTERVAL_MS = 1000;
-const MINUTE_MS = 60_000;
 
 const isGranted = () => !readDeviceState('isNotificationPermissionDenied');
 const readTriggers = () => readDeviceState('notificationTriggers') ?? [];
 const writeTriggers = triggers =>
   writeDeviceState('notificationTriggers', triggers);
 
-function getNextOccurrence({ time, weekday }, afterTime) {
-  const [hours, minutes] = time.split(':').map(Number);
-  const date = new Date(afterTime);
-  date.setDate(date.getDate() + ((weekday - date.getDay() + 7) % 7));
-  date.setHours(hours, minutes, 0, 0);
-  if (date.getTime() <= afterTime) {
-    date.setDate(date.getDate() + 7);
+function showNotification(message) {
+  if (isGranted()) {
+    showSystemBanner('Thông báo', message);
   }
-  return date.getTime();
 }
 
 function deliverDueTriggers() {
@@ -26,9 +25,7 @@ function deliverDueTriggers() {
   for (const trigger of triggers.filter(({ dueAt }) => dueAt <= now)) {
     trigger.dueAt = getNextOccurrence(trigger, now);
     writeTriggers(triggers);
-    if (isGranted()) {
-      showSystemBanner('Thông báo', trigger.message);
-    }
+    showNotification(trigger.message);
   }
 }
 
@@ -47,19 +44,24 @@ export function createNotifier() {
       canScheduleExactAlarms: true,
     }),
 
-    async schedule({ id, time, weekdays, message }) {
-      // A reminder saved within its own minute is due at once.
-      const afterTime = Date.now() - MINUTE_MS;
-      const triggers = weekdays.map(weekday => ({
-        id: `${id}-${weekday}`,
-        time,
-        weekday,
-        message,
-        dueAt: getNextOccurrence({ time, weekday }, afterTime),
-      }));
+    async schedule(reminder, { isReconciling = false } = {}) {
+      const { time, message } = reminder;
+      const now = Date.now();
+      const triggers = listTriggers(reminder).map(
+        ({ notificationId, weekdays }) => ({
+          id: notificationId,
+          time,
+          weekdays,
+          message,
+          dueAt: getNextOccurrence({ time, weekdays }, now),
+        }),
+      );
       const notificationIds = triggers.map(trigger => trigger.id);
       removeTriggers(notificationIds);
       writeTriggers([...readTriggers(), ...triggers]);
+      if (!isReconciling && isInDueMinute(reminder, now)) {
+        showNotification(message);
+      }
       return notificationIds;
     },
 

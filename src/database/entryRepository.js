@@ -30,6 +30,8 @@ const SELECT_ENTRIES = `SELECT id, activity_id AS activityId, start_at AS startA
 // Android binds SELECT parameters as TEXT, so times are cast before they are compared.
 const TIME_PARAMETER = 'CAST(? AS INTEGER)';
 
+const PAGE_SIZE = 1000;
+
 /** Returns the entries that intersect the range, in start order. endAt null leaves it open. */
 export function listEntriesInRange(connection, { startAt, endAt }) {
   // Entries never overlap, so only the last one that starts before the range can reach into it.
@@ -60,6 +62,29 @@ export function listStartsInRange(connection, { startAt, endAt }) {
   );
 }
 
+/** Awaits onPage(entries) for consecutive pages of all entries, in start order. No page is empty. */
+export async function readEntryPages(connection, onPage) {
+  let lastStartAt = 0;
+  let entries;
+  do {
+    entries = await connection.execute(
+      `${SELECT_ENTRIES} WHERE start_at > ${TIME_PARAMETER} ORDER BY start_at LIMIT ${PAGE_SIZE}`,
+      [lastStartAt],
+    );
+    if (entries.length > 0) {
+      lastStartAt = entries.at(-1).startAt;
+      await onPage(entries);
+    }
+  } while (entries.length === PAGE_SIZE);
+}
+
+export async function countEntries(connection) {
+  const [row] = await connection.execute(
+    'SELECT COUNT(*) AS entryCount FROM entries',
+  );
+  return row.entryCount;
+}
+
 export async function findEntry(connection, id) {
   const [entry] = await connection.execute(`${SELECT_ENTRIES} WHERE id = ?`, [
     id,
@@ -79,8 +104,8 @@ export function insertEntries(connection, entries, onBatch) {
   return insertRecords(connection, ENTRY_TABLE, entries, onBatch);
 }
 
-export function deleteEntries(connection, ids) {
-  return deleteRecords(connection, ENTRY_TABLE, ids);
+export function deleteEntries(connection, ids, onBatch) {
+  return deleteRecords(connection, ENTRY_TABLE, ids, onBatch);
 }
 
 export async function deleteAllEntries(connection) {

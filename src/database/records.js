@@ -36,7 +36,8 @@ export async function updateRecord(connection, table, record) {
   );
 }
 
-export async function deleteRecords(connection, table, ids) {
+/** onBatch(deletedCount), if given, is awaited after each statement. */
+export async function deleteRecords(connection, table, ids, onBatch) {
   for (let index = 0; index < ids.length; index += MAX_PARAMETER_COUNT) {
     const batch = ids.slice(index, index + MAX_PARAMETER_COUNT);
     await connection.execute(
@@ -45,5 +46,6 @@ export async function deleteRecords(connection, table, ids) {
       )}`,
       batch,
     );
+    await onBatch?.(index + batch.length);
   }
 }

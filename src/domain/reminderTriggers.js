@@ -1,8 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
 import { set } from 'date-fns/set';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../constants/time';
 
 /** Returns a reminder's repeating triggers: one daily for all seven weekdays, else one weekly per weekday. */
 export function listTriggers({ id, weekdays }) {
@@ -47,4 +46,18 @@ export function isInDueMinute({ time, weekdays }, now) {
     date.getHours() === hours &&
     date.getMinutes() === minutes
   );
+}
+
+/** True if the Set scheduledIds holds every trigger of reminder. */
+export function isScheduled({ notificationIds }, scheduledIds) {
+  return (
+    notificationIds.length > 0 &&
+    notificationIds.every(id => scheduledIds.has(id))
+  );
+}
+
+/** True if the latest occurrence may be undelivered: Android delays an inexact alarm by up to an hour. */
+export function isPossiblyOverdue(reminder, isExact, now) {
+  const maxDelayMs = isExact ? MINUTE_MS : HOUR_MS;
+  return getNextOccurrence(reminder, now - maxDelayMs) <= now;
 }

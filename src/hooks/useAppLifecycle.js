@@ -36,6 +36,13 @@ export function useAppLifecycle() {
     services.timeZone
       .synchronize()
       .catch(error => showErrorToast(error, 'errors.timeZoneFailed'));
+    services.reminders
+      .reconcile()
+      .catch(error => showErrorToast(error, 'errors.reconcileFailed'))
+      // The user may have changed a permission in the system settings.
+      .then(() =>
+        queryClient.invalidateQueries({ queryKey: ['notificationStatus'] }),
+      );
 
     const intervalId = setInterval(refreshSuggestions, HOUR_MS);
     const subscription = AppState.addEventListener('change', state => {

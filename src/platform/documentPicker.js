@@ -5,6 +5,7 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import { RuleError } from '../domain/RuleError';
 import { moveToCache, toPath } from './cacheDirectory';
 
 const LOCAL_COPY_NAME = 'import.json';
@@ -34,7 +35,10 @@ export const documentPicker = {
       destination: 'cachesDirectory',
     });
     if (copy.status === 'error') {
-      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+      // Android fails to copy an empty file.
+      throw document.size === 0
+        ? new RuleError('fileEmpty')
+        : new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
     // The library copies to a random directory, which clearCache does not cover.
     const uri = await moveToCache(toPath(copy.localUri), LOCAL_COPY_NAME);

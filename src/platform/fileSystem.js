@@ -1,4 +1,5 @@
 import {
+  appendFile,
   mkdir,
   readFile,
   stat,
@@ -13,12 +14,17 @@ import {
 } from './cacheDirectory';
 
 export const fileSystem = {
-  /** Writes under a temporary name, so that fileName never holds a partial file. */
-  async writeCacheFile(fileName, text) {
+  /**
+   * Awaits writeContent(appendText), and returns the file's URI. The library encodes text in
+   * JavaScript, so a large file is appended in parts. It is written under a temporary name, so
+   * that fileName never holds a partial file.
+   */
+  async writeCacheFile(fileName, writeContent) {
     const partialPath = `${CACHE_DIRECTORY}/${fileName}.partial`;
     await mkdir(CACHE_DIRECTORY);
     try {
-      await writeFile(partialPath, text);
+      await writeFile(partialPath, '');
+      await writeContent(text => appendFile(partialPath, text));
       return await moveToCache(partialPath, fileName);
     } finally {
       await deleteIfExists(partialPath);

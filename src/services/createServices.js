@@ -1,8 +1,13 @@
 import { createDatabase } from '../database/database';
 import { createActivityService } from './activityService';
+import { createDeletionService } from './deletionService';
 import { createEntryService } from './entryService';
 import { createEntryWriter } from './entryWriter';
+import { createExportService } from './exportService';
+import { createImportService } from './importService';
 import { createLoggingService } from './loggingService';
+import { createReminderScheduler } from './reminderScheduler';
+import { createReminderService } from './reminderService';
 import { createRunningNotificationService } from './runningNotificationService';
 import { createSettingsService } from './settingsService';
 import { createStatusPublisher } from './statusPublisher';
@@ -16,6 +21,7 @@ export function createServices(platform) {
   const entryWriter = createEntryWriter(store);
   const logging = createLoggingService(store, entryWriter);
   const suggestions = createSuggestionService(store);
+  const scheduler = createReminderScheduler(store, platform.notifier);
   const runningNotification = createRunningNotificationService({
     store,
     platform,
@@ -30,8 +36,12 @@ export function createServices(platform) {
   return {
     subscribeToCommits: store.subscribe,
     activities: createActivityService(store),
+    deletion: createDeletionService({ store, platform, scheduler, status }),
     entries: createEntryService(store, entryWriter),
+    exports: createExportService(store, platform),
+    imports: createImportService({ store, platform, scheduler }),
     logging,
+    reminders: createReminderService(store, platform.notifier, scheduler),
     runningNotification,
     settings: createSettingsService(store),
     status,

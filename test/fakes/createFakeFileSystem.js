@@ -13,9 +13,11 @@ export function createFakeFileSystem() {
 
   return {
     files,
-    writeCacheFile: jest.fn(async (fileName, text) => {
+    writeCacheFile: jest.fn(async (fileName, writeContent) => {
       const uri = CACHE_URI + encodeURIComponent(fileName);
-      files.set(uri, text);
+      const parts = [];
+      await writeContent(async text => parts.push(text));
+      files.set(uri, parts.join(''));
       return uri;
     }),
     readTextFile: jest.fn(async uri => getFileText(uri)),

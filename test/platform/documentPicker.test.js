@@ -75,6 +75,19 @@ describe('pickFile', () => {
       'No data was copied',
     );
   });
+
+  test('names an empty file as the cause of a failed copy', async () => {
+    nativeDocumentPicker.pick.mockResolvedValue([
+      { uri: 'content://downloads/7', name: 'empty.json', size: 0 },
+    ]);
+    nativeDocumentPicker.keepLocalCopy.mockResolvedValue([
+      { status: 'error', copyError: 'No data was copied' },
+    ]);
+
+    await expect(documentPicker.pickFile()).rejects.toMatchObject({
+      code: 'fileEmpty',
+    });
+  });
 });
 
 describe('saveFile', () => {

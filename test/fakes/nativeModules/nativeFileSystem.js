@@ -33,6 +33,12 @@ export const nativeFileSystem = {
   writeFile: jest.fn(async (filePath, base64) =>
     setBytes(filePath, Buffer.from(base64, 'base64')),
   ),
+  appendFile: jest.fn(async (filePath, base64) =>
+    setBytes(
+      filePath,
+      Buffer.concat([getBytes(filePath), Buffer.from(base64, 'base64')]),
+    ),
+  ),
 
   /** Refuses to overwrite, as iOS does. */
   async moveFile(sourcePath, destinationPath) {

@@ -1,0 +1,12 @@
+import PermissionSheet from '../../../components/PermissionSheet';
+import { t } from '../../../localization/i18n';
+
+export default function NotificationPermissionSheet({ onClose }) {
+  return (
+    <PermissionSheet
+      title={t('notificationPermission.title')}
+      body={t('notificationPermission.body')}
+      onClose={onClose}
+    />
+  );
+}
