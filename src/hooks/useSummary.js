@@ -17,7 +17,8 @@ export function useSummary(period, now) {
     loaded?.entries === query.data &&
     loaded?.period.startAt === period.startAt &&
     loaded?.period.endAt === period.endAt;
-  if (query.data && !isLoadedCurrent) {
+  // Cached entries that are being read again are outdated, and could flash the empty state.
+  if (query.data && !query.isFetching && !isLoadedCurrent) {
     setLoaded({ entries: query.data, period });
   }
 

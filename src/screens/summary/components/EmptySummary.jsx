@@ -2,7 +2,7 @@ import { faChartPie } from '@fortawesome/free-solid-svg-icons/faChartPie';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import { formatNumericDate } from '../../../localization/formatDates';
+import { formatDayAndMonth } from '../../../localization/formatDates';
 import { t } from '../../../localization/i18n';
 
 const MESSAGE_KEYS = {
@@ -24,7 +24,7 @@ export default function EmptySummary({ summary: { period, isCurrent, now } }) {
   return (
     <EmptyState
       icon={faChartPie}
-      title={t(titleKey, { date: formatNumericDate(period.startAt, now) })}
+      title={t(titleKey, { date: formatDayAndMonth(period.startAt, now) })}
       body={t(bodyKey)}
     >
       {isCurrent ? (
@@ -34,7 +34,7 @@ export default function EmptySummary({ summary: { period, isCurrent, now } }) {
         />
       ) : (
         <Button
-          label={t('entry.addTitle')}
+          label={t('tabs.addEntry')}
           onPress={() =>
             navigation.navigate('EntryEdit', { dayAt: period.startAt })
           }
