@@ -41,9 +41,18 @@ function queryRows(database, { sql, parameters }) {
   }
 }
 
+/** Does to the in-memory database what closing its connection would do. */
+function resetConnection(database) {
+  try {
+    database.run('ROLLBACK');
+  } catch {
+    // No transaction was open.
+  }
+  database.run('PRAGMA foreign_keys = OFF');
+}
+
 /** Returns a fake of NativeModules.SQLite (`nativeModule`) on one in-memory file, and its test controls. */
 export function createFakeSqlite({ databaseBytes } = {}) {
-  let fileBytes = databaseBytes;
   let database = null;
   let isStatementFailing = null;
 
@@ -82,15 +91,15 @@ export function createFakeSqlite({ databaseBytes } = {}) {
         return;
       }
       // sql.js writes into the array that it is given.
-      database ??= new sqlJs.Database(fileBytes && Uint8Array.from(fileBytes));
+      database ??= new sqlJs.Database(
+        databaseBytes && Uint8Array.from(databaseBytes),
+      );
       onSuccess();
     },
 
     async close(options, onSuccess) {
       await Promise.resolve();
-      fileBytes = sqlite.exportBytes();
-      database?.close();
-      database = null;
+      resetConnection(database);
       onSuccess();
     },
 
@@ -129,7 +138,7 @@ export function createFakeSqlite({ databaseBytes } = {}) {
     /** Returns the database file. Call it outside a transaction. */
     exportBytes() {
       if (!database) {
-        return fileBytes;
+        return databaseBytes;
       }
       // export() reopens the connection, which resets this pragma.
       const [pragma] = sqlite.query('PRAGMA foreign_keys');

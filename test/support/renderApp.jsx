@@ -1,7 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import App from '../../src/App';
+import { setAppState } from '../setup/device';
 import { parseTime } from './builders';
-import { launchServices } from './launchServices';
+import { launchServices, setClock } from './launchServices';
 
 const SHEET_CLOSE_MS = 250;
 const FLUSH_PASS_COUNT = 4;
@@ -31,9 +39,11 @@ export async function renderApp(options) {
   return mountApp(await launchServices(options));
 }
 
-/** Presses the control with the accessible name. Of several, it takes the last: the topmost sheet's. */
+/** Presses the control with the accessible name. While a sheet is open, only its controls count; of several, the last. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  const sheet = screen.UNSAFE_queryByType(Modal);
+  const scope = sheet ? within(sheet) : screen;
+  fireEvent.press(scope.getAllByRole(role, { name }).at(-1));
   await advanceTime();
 }
 
@@ -53,5 +63,20 @@ export async function pickTime(name, time) {
   await press(name);
   fireEvent(screen.getByTestId('date-time-picker'), 'change', parseTime(time));
   fireEvent(screen.getByTestId('date-time-picker'), 'close');
+  await advanceTime();
+}
+
+/** Sends the app to the background, and brings it back at a time that parseTime reads. */
+export async function reopenApp(time) {
+  await setAppState('background');
+  await advanceTime();
+  setClock(time);
+  await setAppState('active');
+  await advanceTime();
+}
+
+/** Presses Android's back button while a sheet is open. */
+export async function pressBackButton() {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   await advanceTime();
 }

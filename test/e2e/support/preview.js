@@ -66,7 +66,13 @@ function pressNotificationAction(page, actionId) {
   return postDeviceEvent(page, 'notificationAction', actionId);
 }
 
+/** Of several buttons with the accessible name, returns the last: an open sheet's. */
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
 module.exports = {
+  getButton,
   openApp,
   openLink,
   parseTime,
