@@ -35,8 +35,18 @@ export default function DeleteAllSheet({ onClose }) {
   });
   const isDeleting = deletion.isPending || deletion.isSuccess;
 
+  // The footer stays above the keyboard, so it holds the field.
   const footer = (
     <>
+      <TextField
+        label={t('deleteAll.field')}
+        value={confirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        spellCheck={false}
+        returnKeyType="done"
+        onChangeText={setConfirmation}
+      />
       <ErrorMessage
         error={deletion.error}
         fallbackKey="errors.deleteAllFailed"
@@ -75,15 +85,6 @@ export default function DeleteAllSheet({ onClose }) {
       )}
       {save.data && <SuccessMessage message={t('export.saved')} />}
       <ErrorMessage error={save.error} fallbackKey="errors.exportFailed" />
-      <TextField
-        label={t('deleteAll.field')}
-        value={confirmation}
-        autoCapitalize="characters"
-        autoComplete="off"
-        spellCheck={false}
-        returnKeyType="done"
-        onChangeText={setConfirmation}
-      />
     </Sheet>
   );
 }
