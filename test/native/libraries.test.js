@@ -61,6 +61,14 @@ describe('patches', () => {
     ).toContain('openFlags, corruptDatabase -> {})');
   });
 
+  test('sqlite-storage rolls back the transaction of a previous runtime on Android', () => {
+    expect(
+      readText(
+        `${SQLITE_DIRECTORY}/android/src/main/java/org/pgsqlite/SQLitePlugin.java`,
+      ),
+    ).toContain('r.q.add(new DBQuery(new String[] {"ROLLBACK"}');
+  });
+
   test('sqlite-storage calls back after a failed open on iOS', () => {
     expect(readText(`${SQLITE_DIRECTORY}/ios/SQLite.m`)).not.toMatch(
       /"Unable to open DB"\];\s+return;/,
