@@ -3,10 +3,33 @@
     style="@style/WidgetRoot"
     android:background="@drawable/widget_background_running">
 
-    <LinearLayout
+    <!-- A FrameLayout, because the three rows stacked need more than the minimum height of 110dp. -->
+    <FrameLayout
         style="@style/WidgetColumn"
         android:paddingStart="4dp"
         android:paddingEnd="0dp">
+
+        <TextView
+            android:id="@+id/running_name"
+            style="@style/WidgetText"
+            android:layout_gravity="bottom"
+            android:layout_marginBottom="36dp"
+            android:textColor="@color/theme_on_brand" />
+
+        <Chronometer
+            android:id="@+id/running_timer"
+            android:layout_width="match_parent"
+            android:layout_height="36dp"
+            android:layout_gravity="bottom"
+            android:autoSizeMaxTextSize="28sp"
+            android:autoSizeMinTextSize="12sp"
+            android:autoSizeTextType="uniform"
+            android:fontFeatureSettings="tnum"
+            android:gravity="center_vertical"
+            android:maxLines="1"
+            android:textColor="@color/theme_on_brand"
+            android:textSize="22sp"
+            android:textStyle="bold" />
 
         <LinearLayout
             android:layout_width="match_parent"
@@ -32,29 +55,7 @@
                 android:scaleType="center"
                 android:src="@drawable/widget_stop_icon" />
         </LinearLayout>
-
-        <TextView
-            android:id="@+id/running_name"
-            style="@style/WidgetText"
-            android:layout_height="0dp"
-            android:layout_weight="1"
-            android:gravity="bottom"
-            android:textColor="@color/theme_on_brand" />
-
-        <Chronometer
-            android:id="@+id/running_timer"
-            android:layout_width="match_parent"
-            android:layout_height="36dp"
-            android:autoSizeMaxTextSize="28sp"
-            android:autoSizeMinTextSize="12sp"
-            android:autoSizeTextType="uniform"
-            android:fontFeatureSettings="tnum"
-            android:gravity="center_vertical"
-            android:maxLines="1"
-            android:textColor="@color/theme_on_brand"
-            android:textSize="22sp"
-            android:textStyle="bold" />
-    </LinearLayout>
+    </FrameLayout>
 
     <LinearLayout
         android:id="@+id/suggestions"
