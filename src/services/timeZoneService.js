@@ -3,6 +3,8 @@ import {
   setDeviceState,
 } from '../database/deviceStateRepository';
 
+const RELOAD_TIMEOUT_MS = 3000;
+
 /** Hermes caches the time zone until its runtime restarts, so a zone change needs a reload. */
 export function createTimeZoneService(store, systemTimeZone) {
   let lockCount = 0;
@@ -12,6 +14,14 @@ export function createTimeZoneService(store, systemTimeZone) {
     return store.write(['deviceState'], connection =>
       setDeviceState(connection, 'reloadedUtcOffset', utcOffset),
     );
+  }
+
+  /** Holds the database from the last queued write until the runtime stops, so that no transaction is cut off. */
+  function reloadBetweenWrites() {
+    return store.read(async () => {
+      await systemTimeZone.reloadRuntime();
+      await new Promise(resolve => setTimeout(resolve, RELOAD_TIMEOUT_MS));
+    });
   }
 
   /** Reloads the runtime if its UTC offset is not the system's: once per change, and not while locked. */
@@ -28,7 +38,7 @@ export function createTimeZoneService(store, systemTimeZone) {
     isReloadDeferred = lockCount > 0;
     if (!isReloadDeferred && reloadedUtcOffset !== systemOffset) {
       await storeReloadedOffset(systemOffset);
-      await systemTimeZone.reloadRuntime();
+      await reloadBetweenWrites();
     }
   }
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { parseTime } from '../support/builders';
 import { launchServices } from '../support/launchServices';
-import { mountApp, press, renderApp, reopenApp } from '../support/renderApp';
+import {
+  advanceTime,
+  mountApp,
+  press,
+  renderApp,
+  reopenApp,
+} from '../support/renderApp';
 
 const TOKYO_UTC_OFFSET = 540;
 
@@ -109,6 +115,7 @@ describe('the runtime', () => {
     );
 
     await reopenApp('15:00');
+    await advanceTime(5000);
     await reopenApp('16:00');
 
     expect(platform.systemTimeZone.reloadRuntime).toHaveBeenCalledTimes(1);
