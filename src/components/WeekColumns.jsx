@@ -3,18 +3,13 @@ import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { listDaySpans } from '../domain/summary';
 import { useActivityLookup } from '../hooks/coreQueries';
-import {
-  MIN_EMOJI_SPAN_RATIO,
-  getColumnPathData,
-  insetSpan,
-} from './chartGeometry';
+import { MIN_EMOJI_SPAN_RATIO, getColumnPathData } from './chartGeometry';
 import ChartMarker from './ChartMarker';
 import ColorPaths from './ColorPaths';
 import Emoji from './Emoji';
 
 const COLUMN_WIDTH_RATIO = 0.84;
 const CORNER_RADIUS_RATIO = 0.22;
-const GAP_FRACTION = 0.004;
 
 /** The drawing of WeekChart: one column per day, each centered in an equal part of width. */
 export default function WeekColumns({
@@ -41,15 +36,12 @@ export default function WeekColumns({
     )
     .join('');
   const blocks = days.flatMap((day, index) =>
-    listDaySpans(day, getActivity).map(span => {
-      const { start, end } = insetSpan(span, GAP_FRACTION);
-      return {
-        activity: span.activity,
-        left: getLeft(index),
-        top: start * height,
-        bottom: end * height,
-      };
-    }),
+    listDaySpans(day, getActivity).map(({ activity, start, end }) => ({
+      activity,
+      left: getLeft(index),
+      top: start * height,
+      bottom: end * height,
+    })),
   );
   const shapes = blocks.map(({ activity, left, top, bottom }) => ({
     color: activity.color,
