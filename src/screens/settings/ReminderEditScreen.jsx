@@ -12,10 +12,10 @@ import { getReminderKey, normalizeReminder } from '../../domain/reminders';
 import { useSaveReminder } from '../../hooks/useSaveReminder';
 import { t } from '../../localization/i18n';
 import DeleteReminderButton from './components/DeleteReminderButton';
-import ReminderNoticeSheet from './components/ReminderNoticeSheet';
+import ReminderNoticeSheet from '../../components/ReminderNoticeSheet';
 import ReminderTimeField from './components/ReminderTimeField';
 import WeekdayPicker from './components/WeekdayPicker';
-import { DEFAULT_REMINDER } from './defaultReminder';
+import { DEFAULT_REMINDER } from '../../localization/defaultReminder';
 
 /** route.params.reminder is the reminder to edit; without it, the screen adds one. */
 export default function ReminderEditScreen({ route }) {

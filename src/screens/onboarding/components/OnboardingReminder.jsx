@@ -6,9 +6,9 @@ import { showErrorToast } from '../../../components/toasts';
 import { useRemindersQuery } from '../../../hooks/reminderQueries';
 import { useSaveReminder } from '../../../hooks/useSaveReminder';
 import { t } from '../../../localization/i18n';
-import ReminderNoticeSheet from '../../settings/components/ReminderNoticeSheet';
-import RowIcon from '../../settings/components/RowIcon';
-import { DEFAULT_REMINDER } from '../../settings/defaultReminder';
+import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
+import RowIcon from '../../../components/RowIcon';
+import { DEFAULT_REMINDER } from '../../../localization/defaultReminder';
 
 export default function OnboardingReminder() {
   const query = useRemindersQuery();

@@ -6,7 +6,7 @@ import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import { t } from '../../../localization/i18n';
-import RowIcon from './RowIcon';
+import RowIcon from '../../../components/RowIcon';
 
 const ROWS = [
   { icon: faLock, titleKey: 'privacy', captionKey: 'summary' },

@@ -13,7 +13,7 @@ import { t } from '../../../localization/i18n';
 import DeleteAllSheet from './DeleteAllSheet';
 import ImportSheet from './ImportSheet';
 import RefusedFileSheet from './RefusedFileSheet';
-import RowIcon from './RowIcon';
+import RowIcon from '../../../components/RowIcon';
 import TaskRow from './TaskRow';
 
 function showExportError(error) {

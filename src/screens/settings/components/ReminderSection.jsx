@@ -8,10 +8,10 @@ import { showErrorToast } from '../../../components/toasts';
 import { useRemindersQuery } from '../../../hooks/reminderQueries';
 import { useSaveReminder } from '../../../hooks/useSaveReminder';
 import { t } from '../../../localization/i18n';
-import ReminderNoticeSheet from './ReminderNoticeSheet';
+import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
 import ReminderRow from './ReminderRow';
 import ReminderWarning from './ReminderWarning';
-import RowIcon from './RowIcon';
+import RowIcon from '../../../components/RowIcon';
 
 export default function ReminderSection() {
   const navigation = useNavigation();

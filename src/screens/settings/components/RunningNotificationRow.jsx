@@ -5,8 +5,8 @@ import Toggle from '../../../components/Toggle';
 import { showErrorToast } from '../../../components/toasts';
 import { useServices } from '../../../context/ServicesContext';
 import { t } from '../../../localization/i18n';
-import NotificationPermissionSheet from './NotificationPermissionSheet';
-import RowIcon from './RowIcon';
+import NotificationPermissionSheet from '../../../components/NotificationPermissionSheet';
+import RowIcon from '../../../components/RowIcon';
 
 export default function RunningNotificationRow({ isOn }) {
   const services = useServices();

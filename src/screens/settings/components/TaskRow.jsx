@@ -1,5 +1,5 @@
 import ListRow from '../../../components/ListRow';
-import RowIcon from './RowIcon';
+import RowIcon from '../../../components/RowIcon';
 import TaskProgress from './TaskProgress';
 
 /** Starts task (see useLongTask), and shows its progress while it runs. */

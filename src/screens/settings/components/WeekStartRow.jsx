@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
 import { useSettings } from '../../../hooks/coreQueries';
 import { t } from '../../../localization/i18n';
-import RowIcon from './RowIcon';
+import RowIcon from '../../../components/RowIcon';
 import WeekStartSheet from './WeekStartSheet';
 
 export default function WeekStartRow() {

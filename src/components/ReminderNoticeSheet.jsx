@@ -1,6 +1,6 @@
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import { usePlatform } from '../../../context/PlatformContext';
-import { t } from '../../../localization/i18n';
+import ConfirmSheet from './ConfirmSheet';
+import { usePlatform } from '../context/PlatformContext';
+import { t } from '../localization/i18n';
 import NotificationPermissionSheet from './NotificationPermissionSheet';
 
 /** Explains the notice of a saved reminder if it concerns a permission, else renders nothing. */

@@ -1,5 +1,5 @@
-import PermissionSheet from '../../../components/PermissionSheet';
-import { t } from '../../../localization/i18n';
+import PermissionSheet from './PermissionSheet';
+import { t } from '../localization/i18n';
 
 export default function NotificationPermissionSheet({ onClose }) {
   return (

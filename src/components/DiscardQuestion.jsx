@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Button from '../../../components/Button';
-import InlineMessage from '../../../components/InlineMessage';
-import { t } from '../../../localization/i18n';
+import Button from './Button';
+import InlineMessage from './InlineMessage';
+import { t } from '../localization/i18n';
 
 /** Asks, inside a sheet, before its input is lost: iOS cannot present a second sheet above it. */
 export default function DiscardQuestion({ onCancel, onConfirm }) {

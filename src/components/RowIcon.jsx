@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Icon from '../../../components/Icon';
+import Icon from './Icon';
 
 export default function RowIcon({ icon, tone = 'primary' }) {
   return (
