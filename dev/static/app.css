@@ -115,3 +115,8 @@ body > div[style*='safe-area-inset-top'] {
   scroll-snap-align: start;
   scroll-snap-stop: always;
 }
+
+/* A phone draws no focus ring, and the app's fields mark their own focus. */
+[data-page='app'] :is(input, textarea) {
+  outline: none;
+}

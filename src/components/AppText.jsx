@@ -1,4 +1,5 @@
-import { Text } from 'react-native';
+import { PixelRatio, Text } from 'react-native';
+import { FONT_SIZES } from '../constants/theme';
 
 const VARIANTS = {
   timer: { sizeClass: 'text-timer', weight: 'extrabold' },
@@ -34,6 +35,11 @@ const TONE_CLASSES = {
 // NativeWind drops the tabular-nums class on the phone.
 const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
 
+function getScaledSizeStyle(variant, scale) {
+  const [fontSize, lineHeight] = FONT_SIZES[variant];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 /** All text of the app. tone is a color token; className is for layout only. */
 export default function AppText({
   variant = 'body',
@@ -42,13 +48,23 @@ export default function AppText({
   isTabular = false,
   className = '',
   style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = 2,
   ...textProps
 }) {
+  // Android applies maxFontSizeMultiplier to the font size but not to the line height.
+  const isCapped =
+    allowFontScaling && PixelRatio.getFontScale() > maxFontSizeMultiplier;
+
   return (
     <Text
       className={`${VARIANTS[variant].sizeClass} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
-      maxFontSizeMultiplier={2}
+      style={[
+        isTabular && TABULAR_STYLE,
+        isCapped && getScaledSizeStyle(variant, maxFontSizeMultiplier),
+        style,
+      ]}
+      allowFontScaling={allowFontScaling && !isCapped}
       {...textProps}
     />
   );

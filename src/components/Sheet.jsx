@@ -1,17 +1,21 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { Mutex } from 'async-mutex';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { RADII } from '../constants/theme';
 import { useReloadLock } from '../hooks/useReloadLock';
 import { useThemeColors } from '../hooks/useThemeColors';
+import DiscardQuestion from './DiscardQuestion';
 import SheetHeader from './SheetHeader';
 
+// iOS refuses to present a second modal, and never retries.
+const presentationMutex = new Mutex();
+
 /**
- * A bottom sheet that opens when it mounts, and calls onClose once it has closed.
- * - ref.current.close(afterClose) closes it. iOS presents one modal at a time, so navigate or open
- *   another sheet only in afterClose.
- * - onBack makes the back button and a dismissal return to the sheet's previous page.
- * - canClose() may return false to refuse a dismissal; isLocked refuses all and hides the close button.
+ * A bottom sheet that opens once it is mounted and no other is open, and calls onClose once it has closed.
+ * - ref.current.close(afterClose) closes it. Navigate or open a system dialog only in afterClose.
+ * - ref.current.dismiss() acts as the user's dismissal: it calls onBack if that is given, asks first
+ *   if hasUnsavedChanges, and does nothing while isLocked.
  * - hasDragControls turns swipe-to-close off, which would take the touches of a slider or a time picker.
  */
 export default function Sheet({
@@ -22,7 +26,7 @@ export default function Sheet({
   isTall = false,
   isLocked = false,
   hasDragControls = false,
-  canClose = () => true,
+  hasUnsavedChanges = false,
   onBack,
   onClose,
   children,
@@ -30,29 +34,36 @@ export default function Sheet({
   const colors = useThemeColors();
   const actionSheetRef = useRef(null);
   const afterCloseRef = useRef(null);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 
   useReloadLock();
   useEffect(() => {
-    actionSheetRef.current.show();
+    const lock = presentationMutex.acquire();
+    lock.then(() => actionSheetRef.current?.show());
+    return () => {
+      lock.then(release => release());
+    };
   }, []);
-  useImperativeHandle(ref, () => ({
-    close(afterClose) {
-      afterCloseRef.current = afterClose;
-      actionSheetRef.current.hide();
-    },
-  }));
+  useImperativeHandle(ref, () => ({ close, dismiss }));
 
+  function close(afterClose) {
+    afterCloseRef.current ??= afterClose;
+    actionSheetRef.current.hide();
+  }
+
+  /** Returns whether the sheet may close. */
   function handleRequestClose() {
     if (onBack) {
       onBack();
       return false;
     }
-    return !isLocked && canClose();
+    setIsAskingToDiscard(hasUnsavedChanges);
+    return !isLocked && !hasUnsavedChanges;
   }
 
-  function handleClosePress() {
+  function dismiss() {
     if (handleRequestClose()) {
-      actionSheetRef.current.hide();
+      close();
     }
   }
 
@@ -60,6 +71,15 @@ export default function Sheet({
     onClose();
     afterCloseRef.current?.();
   }
+
+  const footerContent = isAskingToDiscard ? (
+    <DiscardQuestion
+      onCancel={() => setIsAskingToDiscard(false)}
+      onConfirm={() => close()}
+    />
+  ) : (
+    footer
+  );
 
   return (
     <ActionSheet
@@ -81,12 +101,14 @@ export default function Sheet({
         title={title}
         subtitle={subtitle}
         onBack={onBack}
-        onClose={isLocked ? null : handleClosePress}
+        onClose={isLocked ? null : dismiss}
       />
       <ScrollView style={styles.body} keyboardShouldPersistTaps="handled">
         <View className="gap-3 px-4 pb-4 pt-1">{children}</View>
       </ScrollView>
-      {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
+      {footerContent ? (
+        <View className="gap-2 px-4 pb-3">{footerContent}</View>
+      ) : null}
     </ActionSheet>
   );
 }

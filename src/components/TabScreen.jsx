@@ -25,6 +25,8 @@ export default function TabScreen({
         <ScrollView
           ref={scrollRef}
           onScroll={onScroll}
+          // Touches in a sheet are captured by the ScrollView that renders it.
+          keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           showsVerticalScrollIndicator={false}
         >

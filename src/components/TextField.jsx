@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { countCodePoints } from '../domain/text';
 import { useThemeColors } from '../hooks/useThemeColors';
 import AppText from './AppText';
@@ -62,7 +62,8 @@ export default function TextField({
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        // Android would paint it opaque behind selected text, and has the color from its theme.
+        selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
         maxFontSizeMultiplier={2}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -23,11 +23,11 @@ function snapToBoundary(time, boundaries) {
   return boundary ?? time;
 }
 
-function normalizeEntry(entry, storedEntry, neighbors) {
+function normalizeEntry(entry, originalRange, neighbors) {
   const starts = neighbors.map(neighbor => neighbor.startAt);
   const ends = neighbors.map(neighbor => neighbor.endAt);
   const snapField = (field, boundaries) =>
-    entry[field] === storedEntry?.[field]
+    entry[field] === originalRange?.[field]
       ? entry[field]
       : snapToBoundary(entry[field], boundaries);
   return {
@@ -41,14 +41,15 @@ function normalizeEntry(entry, storedEntry, neighbors) {
 /**
  * Returns the change that stores entry, with the stored row first in `after`. storedEntry is null
  * for a new entry, and nearbyEntries are those of getNeighborRange(entry), in start order.
+ * gap is the one that a new entry fills, if any; a time that equals its bound stays exact.
  * An overlap is rejected unless shouldAdjustNeighbors is set and shortening them resolves it.
  */
 export function planSave(
-  { entry, storedEntry, nearbyEntries, shouldAdjustNeighbors },
+  { entry, storedEntry, gap, nearbyEntries, shouldAdjustNeighbors },
   context,
 ) {
   const neighbors = nearbyEntries.filter(other => other.id !== entry.id);
-  const savedEntry = normalizeEntry(entry, storedEntry, neighbors);
+  const savedEntry = normalizeEntry(entry, storedEntry ?? gap, neighbors);
   validateEntry(savedEntry, storedEntry, context.now);
 
   const conflicts = neighbors.filter(other => isOverlapping(other, savedEntry));

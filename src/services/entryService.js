@@ -20,19 +20,19 @@ async function getEntry(connection, id) {
 
 async function planDraft(
   connection,
-  { id, fields, source = 'manual', shouldAdjustNeighbors },
+  { id, fields, gap, shouldAdjustNeighbors },
   context,
 ) {
   const storedEntry = id ? await getEntry(connection, id) : null;
   const entry = storedEntry
     ? updateEntry(storedEntry, fields, context)
-    : createEntry({ ...fields, source }, context);
+    : createEntry({ ...fields, source: gap ? 'gap' : 'manual' }, context);
   const nearbyEntries = await listEntriesInRange(
     connection,
     getNeighborRange(entry),
   );
   return planSave(
-    { entry, storedEntry, nearbyEntries, shouldAdjustNeighbors },
+    { entry, storedEntry, gap, nearbyEntries, shouldAdjustNeighbors },
     context,
   );
 }
@@ -90,11 +90,7 @@ export function createEntryService(store, entryWriter) {
 
     fillGap: ({ gap, fields }) =>
       entryWriter.writeChange(async (connection, context) => {
-        const change = await planDraft(
-          connection,
-          { fields, source: 'gap' },
-          context,
-        );
+        const change = await planDraft(connection, { fields, gap }, context);
         const [{ startAt, endAt }] = change.after;
         if (startAt < gap.startAt || endAt > gap.endAt) {
           throw new RuleError('outsideBounds', {

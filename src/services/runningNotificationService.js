@@ -8,7 +8,6 @@ import {
 import { formatTime } from '../localization/formatDates';
 import { t } from '../localization/i18n';
 import { createEmitter } from './emitter';
-import { isLogCommit } from './store';
 
 /** Android's ongoing notification. Its action ids are command links. */
 export function createRunningNotificationService({
@@ -21,9 +20,11 @@ export function createRunningNotificationService({
   const failures = createEmitter();
   let actionError = null;
 
-  store.subscribe(commit => {
-    if (isLogCommit(commit)) {
+  // Opening the app commits too, so the error lasts until the user has seen it or logged again.
+  store.subscribe(() => {
+    if (actionError) {
       actionError = null;
+      publishStatus();
     }
   });
 

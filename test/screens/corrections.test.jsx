@@ -22,12 +22,22 @@ describe('undo', () => {
       const { platform } = await renderApp(options);
       const originalRows = dumpTables(platform);
       await press(buttonName);
+      await advanceTime(1000);
 
       await press('Hoàn tác');
 
       expect(dumpTables(platform)).toEqual(originalRows);
     },
   );
+
+  test('ignores the second tap of a double tap on Stop', async () => {
+    const { platform } = await renderApp(RUNNING_WORK);
+    await press('Dừng');
+
+    await press('Hoàn tác');
+
+    expect(describeEntries(platform)).toEqual(['Làm việc 08:00–10:20']);
+  });
 
   const CORRECTIONS = {
     async edit() {

@@ -248,6 +248,17 @@ describe('Split', () => {
     expect(screen.getByText('Tách làm hai')).toBeOnTheScreen();
   });
 
+  test('asks before a chosen time is lost', async () => {
+    await renderSplit();
+    await press('Muộn hơn 5 phút');
+
+    await pressInSheet('Đóng');
+
+    expect(
+      screen.getByRole('button', { name: 'Bỏ thay đổi' }),
+    ).toBeOnTheScreen();
+  });
+
   test("saves the editor's pending changes", async () => {
     const { services } = await renderEditor();
     await pickTime(/^Bắt đầu, giờ/, '07:00');

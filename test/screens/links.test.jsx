@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { STOP_LINK, buildStartLink } from '../../src/domain/commandLinks';
 import { getPreset } from '../support/builders';
 import { describeEntries, launchServices } from '../support/launchServices';
@@ -7,8 +8,12 @@ import {
   mountApp,
   press,
   renderApp,
+  pressBackButton,
   reopenApp,
+  typeText,
+  waitForSheetClose,
 } from '../support/renderApp';
+import { renderTimeline } from '../support/timeline';
 
 const MEETING_LINK = buildStartLink(getPreset('Họp').id);
 
@@ -76,7 +81,7 @@ test('the stop link stops', async () => {
 test('reopening the app does not run a link again', async () => {
   const { platform } = await renderApp();
   await openLink(platform, MEETING_LINK);
-  await press('Dừng');
+  await press('Họp');
 
   await reopenApp('15:00');
 
@@ -96,6 +101,34 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(describeEntries(platform)).toEqual(['Làm việc 09:00–']);
+});
+
+test('a link asks before the input of Fill Gap is lost', async () => {
+  const { platform } = await renderTimeline({
+    entries: [{ start: '05:00', end: '09:00' }],
+  });
+  await press(/^Chưa ghi, /);
+  await typeText('Ghi chú', 'Quanh hồ');
+
+  await openLink(platform, MEETING_LINK);
+
+  expect(screen.getByRole('button', { name: 'Bỏ thay đổi' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ghi chú')).toHaveDisplayValue('Quanh hồ');
+});
+
+test("a link's question waits until the open sheet has closed", async () => {
+  const { platform } = await renderApp({
+    entries: [{ start: '2027-01-13 08:00' }],
+  });
+  await press('Cài đặt', 'tab');
+  await press(/^Tuần bắt đầu vào/);
+  await openLink(platform, STOP_LINK);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+
+  await pressBackButton();
+  await waitForSheetClose();
+
+  expect(screen.getByText('Bạn xong lúc nào?')).toBeOnTheScreen();
 });
 
 test('a notification action updates the open app', async () => {

@@ -270,6 +270,20 @@ describe('filling a gap', () => {
     ]);
   });
 
+  test('keeps an end at midnight when the next entry starts seconds later', async () => {
+    const { platform, services } = await launchServices({
+      entries: [{ start: '00:00:30' }],
+    });
+    const eveningGap = parseRange('2027-01-13 22:00', '00:00');
+
+    await services.entries.fillGap({
+      gap: eveningGap,
+      fields: { ...eveningGap, activityId: MEETING_ID },
+    });
+
+    expect(describeEntries(platform)[0]).toBe('Họp 2027-01-13 22:00–00:00');
+  });
+
   test('rejects a range wider than the gap', async () => {
     const { services } = await launchServices();
     const fields = { ...parseRange('08:00', '10:00'), activityId: MEETING_ID };

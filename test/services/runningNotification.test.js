@@ -113,6 +113,19 @@ describe('with no screen mounted', () => {
     );
   });
 
+  test('the question disappears once the forgotten timer is dismissed', async () => {
+    const { platform, services } = await launchInBackground();
+    setClock('2027-01-15 10:00');
+    await platform.runningNotifier.pressAction(STOP_LINK);
+
+    await services.logging.dismissForgottenTimer('meeting');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(platform.runningNotifier.notification.body).toBe(
+      'Bắt đầu lúc 09:00',
+    );
+  });
+
   test('a failed action says so in the notification', async () => {
     const { platform } = await launchInBackground();
     platform.sqlite.failMatchingStatement(/INSERT INTO entries/);

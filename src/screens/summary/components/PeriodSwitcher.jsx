@@ -28,7 +28,6 @@ export default function PeriodSwitcher({
     : t(`summary.${period.kind}.backToNow`);
   const name = (
     <>
-      {' '}
       <AppText
         weight="bold"
         maxFontSizeMultiplier={MAX_FONT_SCALE}

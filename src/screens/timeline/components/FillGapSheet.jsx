@@ -1,5 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import ErrorMessage from '../../../components/ErrorMessage';
 import Sheet from '../../../components/Sheet';
@@ -15,7 +16,6 @@ import { formatDuration } from '../../../localization/formatDurations';
 import { t } from '../../../localization/i18n';
 import { useBoundedTime } from '../useBoundedTime';
 import ActivityPicker from './ActivityPicker';
-import DiscardQuestion from './DiscardQuestion';
 
 /** Tapping an activity saves, so the times and the note stand above the activities. */
 export default function FillGapSheet({ gap, onClose }) {
@@ -27,7 +27,6 @@ export default function FillGapSheet({ gap, onClose }) {
     minimum: gap.startAt,
     maximum: gap.endAt,
   });
-  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const fill = useMutation({
     mutationFn: activity =>
       services.entries.fillGap({
@@ -36,6 +35,11 @@ export default function FillGapSheet({ gap, onClose }) {
       }),
     onSuccess: change => sheetRef.current.close(() => showChangeToast(change)),
   });
+
+  // A widget link would otherwise remove the timeline, and this sheet's input with it.
+  usePreventRemove(hasChanges && !fill.isSuccess, () =>
+    sheetRef.current.dismiss(),
+  );
 
   function changeFields(fields) {
     fill.reset();
@@ -64,19 +68,7 @@ export default function FillGapSheet({ gap, onClose }) {
     }
   }
 
-  function canClose() {
-    setIsAskingToDiscard(hasChanges);
-    return !hasChanges;
-  }
-
   const error = fill.error ?? boundsError;
-  const discardQuestion = (
-    <DiscardQuestion
-      onCancel={() => setIsAskingToDiscard(false)}
-      onConfirm={() => sheetRef.current.close()}
-    />
-  );
-
   return (
     <Sheet
       ref={sheetRef}
@@ -86,12 +78,8 @@ export default function FillGapSheet({ gap, onClose }) {
       })}
       isTall
       hasDragControls
-      footer={
-        isAskingToDiscard
-          ? discardQuestion
-          : error && <ErrorMessage error={error} />
-      }
-      canClose={canClose}
+      hasUnsavedChanges={hasChanges}
+      footer={error && <ErrorMessage error={error} />}
       onClose={onClose}
     >
       <ActivityPicker

@@ -8,6 +8,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { floorToMinute } from '../../../domain/minutes';
 import { getDayRange } from '../../../domain/periods';
 import { useActivityLookup } from '../../../hooks/coreQueries';
+import { useFormValues } from '../../../hooks/useFormValues';
 import { t } from '../../../localization/i18n';
 import { formatRowTimes } from '../formatRowTimes';
 import ActivityPicker from './ActivityPicker';
@@ -19,34 +20,39 @@ export default function SplitSheet({ entry, bounds, draft, onSplit, onClose }) {
   const services = useServices();
   const getActivity = useActivityLookup();
   const sheetRef = useRef(null);
-  const [splitAt, setSplitAt] = useState(
-    floorToMinute((bounds.minimum + bounds.maximum) / 2),
-  );
-  const [activityIds, setActivityIds] = useState({
-    firstPart: entry.activityId,
-    secondPart: entry.activityId,
+  const { values, hasChanges, setFields } = useFormValues({
+    splitAt: floorToMinute((bounds.minimum + bounds.maximum) / 2),
+    firstActivityId: entry.activityId,
+    secondActivityId: entry.activityId,
   });
   const [pickingPart, setPickingPart] = useState(null);
   const split = useMutation({
-    mutationFn: () =>
-      services.entries.split({
-        draft,
-        splitAt,
-        firstActivityId: activityIds.firstPart,
-        secondActivityId: activityIds.secondPart,
-      }),
+    mutationFn: () => services.entries.split({ draft, ...values }),
     onSuccess: change => sheetRef.current.close(() => onSplit(change)),
   });
 
   const dayRange = getDayRange(entry.startAt);
-  const partRanges = {
-    firstPart: { startAt: entry.startAt, endAt: splitAt },
-    secondPart: { startAt: splitAt, endAt: entry.endAt },
+  const parts = [
+    {
+      label: t('split.firstPart'),
+      field: 'firstActivityId',
+      range: { startAt: entry.startAt, endAt: values.splitAt },
+    },
+    {
+      label: t('split.secondPart'),
+      field: 'secondActivityId',
+      range: { startAt: values.splitAt, endAt: entry.endAt },
+    },
+  ];
+  const sheetProps = {
+    ref: sheetRef,
+    hasDragControls: true,
+    hasUnsavedChanges: hasChanges,
+    onClose,
   };
-  const sheetProps = { ref: sheetRef, hasDragControls: true, onClose };
 
   function selectActivity({ id }) {
-    setActivityIds({ ...activityIds, [pickingPart]: id });
+    setFields({ [pickingPart.field]: id });
     setPickingPart(null);
   }
 
@@ -55,13 +61,13 @@ export default function SplitSheet({ entry, bounds, draft, onSplit, onClose }) {
     return (
       <Sheet
         {...sheetProps}
-        title={t(`split.${pickingPart}`)}
+        title={pickingPart.label}
         isTall
         onBack={() => setPickingPart(null)}
       >
         <ActivityPicker
-          startAt={partRanges[pickingPart].startAt}
-          selectedId={activityIds[pickingPart]}
+          startAt={pickingPart.range.startAt}
+          selectedId={values[pickingPart.field]}
           onSelect={selectActivity}
         />
       </Sheet>
@@ -89,16 +95,16 @@ export default function SplitSheet({ entry, bounds, draft, onSplit, onClose }) {
       <SplitTimeCard
         entry={entry}
         bounds={bounds}
-        splitAt={splitAt}
-        onChange={setSplitAt}
+        splitAt={values.splitAt}
+        onChange={splitAt => setFields({ splitAt })}
       />
       <ListCard>
-        {Object.entries(partRanges).map(([part, range]) => (
+        {parts.map(part => (
           <SplitPartRow
-            key={part}
-            label={t(`split.${part}`)}
-            activity={getActivity(activityIds[part])}
-            range={range}
+            key={part.field}
+            label={part.label}
+            activity={getActivity(values[part.field])}
+            range={part.range}
             dayRange={dayRange}
             onPress={() => setPickingPart(part)}
           />

@@ -23,6 +23,7 @@ export default function CompactRunningBar() {
     <View className="absolute inset-x-0 top-0 bg-background px-4 py-1">
       <BrandSurface
         testID="compact-running-bar"
+        isRunning={runningEntry !== null}
         className="min-h-[60px] flex-row items-center gap-2 py-2 pl-4 pr-2"
       >
         {runningEntry ? (

@@ -1,23 +1,16 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import SuggestionRow from '../../../components/SuggestionRow';
 import { useSuggestions } from '../../../hooks/useSuggestions';
-import { useIsBefore } from '../../../hooks/useIsBefore';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../localization/i18n';
-
-// Keeps the second tap of a double tap from starting the tile that moved in.
-const DISABLED_AFTER_CHANGE_MS = 300;
+import { useIsJustChanged } from '../useIsJustChanged';
 
 export default function CurrentSuggestions({ onPress, onEdit }) {
   const activities = useSuggestions(useNow());
-  const rowKey = activities.map(activity => activity.id).join();
-  const [shownRow, setShownRow] = useState({ rowKey, enabledAt: 0 });
-  if (shownRow.rowKey !== rowKey) {
-    setShownRow({ rowKey, enabledAt: Date.now() + DISABLED_AFTER_CHANGE_MS });
-  }
-  const isDisabled = useIsBefore(shownRow.enabledAt);
+  const isDisabled = useIsJustChanged(
+    activities.map(activity => activity.id).join(),
+  );
 
   return (
     <View className="gap-1.5">

@@ -21,6 +21,7 @@ function RunningCard() {
   return (
     <BrandSurface
       testID="running-card"
+      isRunning={runningEntry !== null}
       className="justify-between px-[18px] pb-3.5 pt-4"
       style={{ height }}
     >
