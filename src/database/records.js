@@ -27,12 +27,16 @@ export async function insertRecords(connection, table, records, onBatch) {
   }
 }
 
-/** Updates every column of the row with record.id. */
+/** Updates the row with record.id. Assigning id, the first column, would make SQLite visit every row that references it. */
 export async function updateRecord(connection, table, record) {
-  const assignments = table.columns.map(column => `${column} = ?`).join(', ');
+  const [id, ...values] = table.toValues(record);
+  const assignments = table.columns
+    .slice(1)
+    .map(column => `${column} = ?`)
+    .join(', ');
   await connection.execute(
     `UPDATE ${table.name} SET ${assignments} WHERE id = ?`,
-    [...table.toValues(record), record.id],
+    [...values, id],
   );
 }
 

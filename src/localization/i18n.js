@@ -8,5 +8,15 @@ i18next.init({
   interpolation: { escapeValue: false },
 });
 
-// The app has one language, so components need no hook to follow a language change.
-export const t = i18next.t.bind(i18next);
+const fixedTexts = new Map();
+
+/** The app has one language, so components need no hook, and a text without options is looked up once. */
+export function t(key, options) {
+  if (options) {
+    return i18next.t(key, options);
+  }
+  if (!fixedTexts.has(key)) {
+    fixedTexts.set(key, i18next.t(key));
+  }
+  return fixedTexts.get(key);
+}

@@ -1,6 +1,8 @@
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { useState } from 'react';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import { useIsScreenNarrow } from '../../components/screenSize';
 import StackScreen from '../../components/StackScreen';
 import { getDayRange, getDayStart } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
@@ -9,6 +11,9 @@ import { t } from '../../localization/i18n';
 import CalendarSheet from './components/CalendarSheet';
 import DayTimeline from './components/DayTimeline';
 import WeekStrip from './components/WeekStrip';
+
+// On a narrower screen, the title would wrap beside a button with the month's name.
+const MIN_MONTH_BUTTON_SCREEN_WIDTH = 370;
 
 /** Route params: { dayAt }, any time in the day to show. */
 export default function TimelineScreen({ navigation, route }) {
@@ -21,24 +26,37 @@ export default function TimelineScreen({ navigation, route }) {
     onSelectDay: dayAt => navigation.setParams({ dayAt }),
   };
   const monthText = formatMonth(dayRange.startAt, now);
+  const calendarLabel = `${t('timeline.chooseDay')}, ${monthText}`;
+  const openCalendar = () => setIsCalendarOpen(true);
+  const isNarrow = useIsScreenNarrow(MIN_MONTH_BUTTON_SCREEN_WIDTH);
 
   return (
     <StackScreen
       title={t('timeline.title')}
+      subtitle={isNarrow ? monthText : null}
       action={
-        <Button
-          label={monthText}
-          aria-label={`${t('timeline.chooseDay')}, ${monthText}`}
-          icon={faCalendarDays}
-          variant="tonal"
-          size="medium"
-          maxFontScale={1.15}
-          onPress={() => setIsCalendarOpen(true)}
-        />
+        isNarrow ? (
+          <IconButton
+            icon={faCalendarDays}
+            label={calendarLabel}
+            tone="primary"
+            className="bg-primary-surface"
+            onPress={openCalendar}
+          />
+        ) : (
+          <Button
+            label={monthText}
+            aria-label={calendarLabel}
+            icon={faCalendarDays}
+            variant="tonal"
+            size="medium"
+            onPress={openCalendar}
+          />
+        )
       }
     >
       <WeekStrip {...dayProps} />
-      <DayTimeline key={dayRange.startAt} dayRange={dayRange} now={now} />
+      <DayTimeline key={dayRange.startAt} dayRange={dayRange} />
       {isCalendarOpen && (
         <CalendarSheet {...dayProps} onClose={() => setIsCalendarOpen(false)} />
       )}

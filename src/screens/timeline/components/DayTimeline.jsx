@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import QueryFallback from '../../../components/QueryFallback';
@@ -7,12 +7,14 @@ import { PAGE_MARGIN } from '../../../constants/theme';
 import { buildTimelineRows } from '../../../domain/gaps';
 import { useActivityLookup } from '../../../hooks/coreQueries';
 import { useEntriesInRange } from '../../../hooks/useEntriesInRange';
+import { useNow } from '../../../hooks/useNow';
 import DayTotalsCard from './DayTotalsCard';
 import EmptyDay from './EmptyDay';
 import FillGapSheet from './FillGapSheet';
 import TimelineRow from './TimelineRow';
 
-export default function DayTimeline({ dayRange, now }) {
+export default function DayTimeline({ dayRange }) {
+  const now = useNow();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const getActivity = useActivityLookup();
@@ -29,13 +31,16 @@ export default function DayTimeline({ dayRange, now }) {
     }
   }
 
-  function openRow({ entry, startAt, endAt }) {
-    if (entry) {
-      navigation.navigate('EntryEdit', { entryId: entry.id });
-    } else {
-      setOpenGap({ startAt, endAt });
-    }
-  }
+  const openRow = useCallback(
+    ({ entry, startAt, endAt }) => {
+      if (entry) {
+        navigation.navigate('EntryEdit', { entryId: entry.id });
+      } else {
+        setOpenGap({ startAt, endAt });
+      }
+    },
+    [navigation],
+  );
 
   if (!query.data?.length) {
     return (
@@ -59,10 +64,10 @@ export default function DayTimeline({ dayRange, now }) {
           {buildTimelineRows(query.data, dayRange, now).map(row => (
             <TimelineRow
               key={row.entry?.id ?? row.startAt}
-              row={row}
+              {...row}
               activity={row.entry && getActivity(row.entry.activityId)}
-              dayRange={dayRange}
-              onPress={() => openRow(row)}
+              dayAt={dayRange.startAt}
+              onPress={openRow}
             />
           ))}
         </View>

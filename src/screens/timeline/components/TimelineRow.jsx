@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import ActivityIcon from '../../../components/ActivityIcon';
 import AppText from '../../../components/AppText';
 import { SHADOWS } from '../../../constants/theme';
+import { getDayRange } from '../../../domain/periods';
 import { formatTime } from '../../../localization/formatDates';
 import {
   formatDuration,
@@ -24,11 +26,11 @@ function getRowKind({ entry }) {
   return entry.endAt === null ? 'running' : 'entry';
 }
 
-/** An entry, or a gap if activity is null. See buildTimelineRows for row. */
-export default function TimelineRow({ row, activity, dayRange, onPress }) {
+/** An entry, or a gap if activity is null. The other props are a row of buildTimelineRows. */
+function TimelineRow({ activity, dayAt, onPress, ...row }) {
   const kind = getRowKind(row);
   const title = activity?.name ?? t('common.unlogged');
-  const timesText = formatRowTimes(row.entry ?? row, dayRange);
+  const timesText = formatRowTimes(row.entry ?? row, getDayRange(dayAt));
   const note = row.entry?.note;
   const durationMs = row.endAt - row.startAt;
   const tone = kind === 'gap' ? 'textMuted' : 'text';
@@ -53,7 +55,7 @@ export default function TimelineRow({ row, activity, dayRange, onPress }) {
         accessibilityHint={
           kind === 'gap' ? t('timeline.gapHint') : t('entry.editTitle')
         }
-        onPress={onPress}
+        onPress={() => onPress(row)}
         className={`min-h-[60px] flex-1 flex-row items-center gap-2.5 rounded-[22px] border py-2 pl-2.5 pr-3.5 active:opacity-70 ${SURFACE_CLASSES[kind]}`}
         style={kind === 'gap' ? null : SHADOWS.card}
       >
@@ -86,3 +88,5 @@ export default function TimelineRow({ row, activity, dayRange, onPress }) {
     </View>
   );
 }
+
+export default memo(TimelineRow);
