@@ -73,8 +73,6 @@ function locateError(error, section, index = 0) {
     return error;
   }
   return new RuleError('invalidRecord', {
-    // The activity name's rules do not name their field.
-    field: 'name',
     ...error.params,
     problem: error.code,
     section,
