@@ -61,7 +61,7 @@ export default function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       hitSlop={hitSlop}
-      className={`flex-row items-center justify-center rounded-full active:opacity-70 ${surfaceClass} ${sizeClass} ${stateClass} ${className}`}
+      className={`flex-row items-center justify-center rounded-sheet active:opacity-70 ${surfaceClass} ${sizeClass} ${stateClass} ${className}`}
       {...pressableProps}
     >
       {isBusy && <ActivityIndicator size="small" color={colors[tone]} />}

@@ -1,10 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { View } from 'react-native';
 import { t } from '../localization/i18n';
 import AppText from './AppText';
 import Button from './Button';
 import ErrorMessage from './ErrorMessage';
+import Icon from './Icon';
+import { useIsScreenNarrow } from './screenSize';
 import Sheet from './Sheet';
+
+const MIN_ICON_SCREEN_WIDTH = 300;
 
 /**
  * Asks a question. Confirming awaits the optional action, whose failure is shown inline, then
@@ -13,6 +18,7 @@ import Sheet from './Sheet';
 export default function ConfirmSheet({
   title,
   body,
+  icon,
   confirmLabel,
   confirmVariant = 'primary',
   cancelLabel = t('common.cancel'),
@@ -23,6 +29,7 @@ export default function ConfirmSheet({
   children,
 }) {
   const sheetRef = useRef(null);
+  const isNarrow = useIsScreenNarrow(MIN_ICON_SCREEN_WIDTH);
   const confirmation = useMutation({
     mutationFn: async () => action?.(),
     onSuccess: result => sheetRef.current.close(() => onConfirmed?.(result)),
@@ -53,9 +60,16 @@ export default function ConfirmSheet({
   return (
     <Sheet ref={sheetRef} title={title} footer={footer} onClose={onClose}>
       {children}
-      <AppText tone="textMuted" className="px-1">
-        {body}
-      </AppText>
+      <View className="flex-row items-center gap-3.5 px-1">
+        {icon && !isNarrow && (
+          <View className="h-14 w-14 items-center justify-center rounded-full bg-warning-surface">
+            <Icon icon={icon} size={24} tone="warning" />
+          </View>
+        )}
+        <AppText tone="textMuted" className="flex-1">
+          {body}
+        </AppText>
+      </View>
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Button from './Button';
+import ButtonRow from './ButtonRow';
 import InlineMessage from './InlineMessage';
 import { t } from '../localization/i18n';
 
@@ -8,20 +8,18 @@ export default function DiscardQuestion({ onCancel, onConfirm }) {
   return (
     <>
       <InlineMessage tone="warning" message={t('discard.body')} />
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('discard.cancel')}
           variant="neutral"
-          className="flex-1"
           onPress={onCancel}
         />
         <Button
           label={t('discard.confirm')}
           variant="danger"
-          className="flex-1"
           onPress={onConfirm}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

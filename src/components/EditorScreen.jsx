@@ -1,20 +1,24 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN } from '../constants/theme';
+import { clamp } from '../domain/minutes';
 import { useReloadLock } from '../hooks/useReloadLock';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { t } from '../localization/i18n';
 import Button from './Button';
 import ConfirmSheet from './ConfirmSheet';
 import ErrorMessage from './ErrorMessage';
+import { ScrollIntoViewContext } from './FieldError';
 import StackScreen from './StackScreen';
+
+// Room for the button that may follow an error.
+const ERROR_CLEARANCE = 64;
 
 /**
  * A form with its Save button above the keyboard. It asks before unsaved changes are lost, and
- * closes once isFinished. error is one that belongs to no field; topFieldError is one that is shown
- * beside a field at the top, which is then scrolled into view.
+ * closes once isFinished. error is one that belongs to no field; children show the others in a FieldError.
  */
 export default function EditorScreen({
   title,
@@ -22,13 +26,13 @@ export default function EditorScreen({
   isSaving,
   isFinished,
   error,
-  topFieldError,
   onSave,
   children,
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { scrollRef, contentRef } = useScrollToFocusedInput();
+  const viewportHeightRef = useRef(0);
   const [blockedAction, setBlockedAction] = useState(null);
 
   useReloadLock();
@@ -41,11 +45,15 @@ export default function EditorScreen({
     }
   }, [isFinished, navigation]);
 
-  useEffect(() => {
-    if (topFieldError) {
-      scrollRef.current.scrollTo({ y: 0 });
-    }
-  }, [topFieldError, scrollRef]);
+  const scrollIntoView = useCallback(
+    view =>
+      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const offset =
+          top + height + ERROR_CLEARANCE - viewportHeightRef.current;
+        scrollRef.current?.scrollTo({ y: clamp(offset, 0, top) });
+      }),
+    [contentRef, scrollRef],
+  );
 
   function handleSave() {
     if (!isSaving && !isFinished) {
@@ -62,13 +70,21 @@ export default function EditorScreen({
       className="flex-1 bg-background"
     >
       <StackScreen title={title}>
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={event => {
+            viewportHeightRef.current = event.nativeEvent.layout.height;
+          }}
+        >
           <View
             ref={contentRef}
             collapsable={false}
             className="gap-3.5 px-4 pb-4 pt-1"
           >
-            {children}
+            <ScrollIntoViewContext value={scrollIntoView}>
+              {children}
+            </ScrollIntoViewContext>
           </View>
         </ScrollView>
         <View

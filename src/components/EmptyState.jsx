@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
+import { useIsScreenShort } from './screenSize';
 
 const CIRCLE_CLASSES = {
   primary: 'bg-primary-surface',
@@ -16,21 +17,32 @@ export default function EmptyState({
   tone = 'primary',
   children,
 }) {
+  const isShort = useIsScreenShort();
+
   return (
-    <Card className="items-center px-6 py-8">
+    <Card className={`items-center ${isShort ? 'p-4' : 'px-6 py-8'}`}>
       <View
-        className={`mb-4 h-24 w-24 items-center justify-center rounded-full ${CIRCLE_CLASSES[tone]}`}
+        className={`items-center justify-center rounded-full ${
+          isShort ? 'mb-2 h-12 w-12' : 'mb-4 h-24 w-24'
+        } ${CIRCLE_CLASSES[tone]}`}
       >
-        <Icon icon={icon} size={38} tone={tone} />
+        <Icon icon={icon} size={isShort ? 20 : 38} tone={tone} />
       </View>
-      <AppText role="heading" variant="heading" className="text-center">
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.7}
+        className="text-center"
+      >
         {title}
       </AppText>
       <AppText tone="textMuted" className="mt-1 text-center">
         {body}
       </AppText>
       {children ? (
-        <View className="mt-5 gap-1 self-stretch">{children}</View>
+        <View className={`gap-1 self-stretch ${isShort ? 'mt-3' : 'mt-5'}`}>
+          {children}
+        </View>
       ) : null}
     </Card>
   );

@@ -9,6 +9,7 @@ export default function IconButton({
   iconSize = 16,
   disabled = false,
   className = '',
+  style,
   onPress,
 }) {
   return (
@@ -17,6 +18,7 @@ export default function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
+      style={style}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${
         disabled ? 'opacity-30' : ''
       } ${className}`}

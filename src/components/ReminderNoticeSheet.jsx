@@ -1,3 +1,4 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import ConfirmSheet from './ConfirmSheet';
 import { usePlatform } from '../context/PlatformContext';
 import { t } from '../localization/i18n';
@@ -13,6 +14,7 @@ export default function ReminderNoticeSheet({ notice, onClose }) {
   if (notice === 'inexactAlarms') {
     return (
       <ConfirmSheet
+        icon={faClock}
         title={t('reminders.exactAlarmTitle')}
         body={t('reminders.exactAlarmBody')}
         confirmLabel={t('reminders.allowExactAlarms')}

@@ -10,6 +10,7 @@ export default function Section({ label, children }) {
         variant="tile"
         weight="bold"
         tone="textMuted"
+        maxFontSizeMultiplier={1.5}
         className="px-1 pt-1 uppercase tracking-[0.6px]"
       >
         {label}

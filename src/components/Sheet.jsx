@@ -103,11 +103,18 @@ export default function Sheet({
         onBack={onBack}
         onClose={isLocked ? null : dismiss}
       />
-      <ScrollView style={styles.body} keyboardShouldPersistTaps="handled">
-        <View className="gap-3 px-4 pb-4 pt-1">{children}</View>
+      {/* The key starts each page of a sheet at its top. */}
+      <ScrollView
+        key={title}
+        style={styles.body}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className={`gap-3 px-4 pt-1 ${footerContent ? 'pb-2' : 'pb-4'}`}>
+          {children}
+        </View>
       </ScrollView>
       {footerContent ? (
-        <View className="gap-2 px-4 pb-3">{footerContent}</View>
+        <View className="gap-2 px-4 pb-3 pt-2">{footerContent}</View>
       ) : null}
     </ActionSheet>
   );

@@ -1,6 +1,7 @@
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { View } from 'react-native';
+import { SHADOWS } from '../constants/theme';
 import { t } from '../localization/i18n';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -15,6 +16,7 @@ export default function SheetHeader({ title, subtitle, onBack, onClose }) {
             icon={faArrowLeft}
             label={t('common.back')}
             className="bg-surface"
+            style={SHADOWS.card}
             onPress={onBack}
           />
         )}

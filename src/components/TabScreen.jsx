@@ -34,7 +34,7 @@ export default function TabScreen({
             className="gap-3.5 px-4 pt-1"
             style={{ paddingBottom: clearance }}
           >
-            <View className="min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3">
+            <View className="min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-3">
               <View className="shrink">
                 {caption}
                 <AppText

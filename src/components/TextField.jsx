@@ -28,6 +28,8 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(value);
   const isTooLong = length > lengthLimit;
+  // A counter that appears beneath a single line would move everything below the field.
+  const isCounterInline = isLabelHidden && !multiline;
   const counter =
     lengthLimit && (length > 0 || !isLabelHidden) ? (
       <AppText
@@ -35,6 +37,7 @@ export default function TextField({
         weight="medium"
         tone={isTooLong ? 'danger' : 'textMuted'}
         isTabular
+        maxFontSizeMultiplier={1.5}
         className="self-end"
       >
         {length}/{lengthLimit}
@@ -43,10 +46,9 @@ export default function TextField({
 
   return (
     <View
-      className={`rounded-tile border bg-surface px-4 ${getBorderClass(
-        isInvalid || isTooLong,
-        isFocused,
-      )}`}
+      className={`rounded-tile border bg-surface px-4 ${
+        isCounterInline ? 'flex-row items-center gap-2' : ''
+      } ${getBorderClass(isInvalid || isTooLong, isFocused)}`}
     >
       {!isLabelHidden && (
         <View className="-mb-2 flex-row justify-between pt-2.5">
@@ -69,10 +71,12 @@ export default function TextField({
         onBlur={() => setIsFocused(false)}
         className={`px-0 font-sans-medium text-[16px] text-text ${
           multiline ? 'min-h-[96px] py-3' : 'min-h-[46px] py-2'
-        }`}
+        } ${isCounterInline ? 'min-w-0 flex-1' : ''}`}
         {...inputProps}
       />
-      {isLabelHidden && counter && <View className="pb-2">{counter}</View>}
+      {isLabelHidden && counter && (
+        <View className={multiline ? 'pb-2' : ''}>{counter}</View>
+      )}
     </View>
   );
 }

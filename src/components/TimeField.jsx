@@ -32,7 +32,7 @@ export default function TimeField({
         onPress={() => onPress('time')}
         className="px-4 pb-2 pt-2.5 active:opacity-60"
       >
-        <AppText variant="caption" tone="textMuted">
+        <AppText variant="caption" tone="textMuted" maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
         <AppText
@@ -56,6 +56,7 @@ export default function TimeField({
             variant="caption"
             weight="semibold"
             tone={openMode === 'date' ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={1.5}
           >
             {dateText}
           </AppText>

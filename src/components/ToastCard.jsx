@@ -15,7 +15,7 @@ export default function ToastCard({ message, action, isError, onHide }) {
   return (
     <View
       testID="toast"
-      className="mx-4 min-h-[56px] flex-row items-center gap-3 self-stretch rounded-tile border border-border bg-surface py-1.5 pl-4 pr-2"
+      className="mx-4 min-h-[56px] flex-row items-center gap-3 self-stretch rounded-tile border border-border bg-surface py-1.5 pl-4 pr-2 dark:bg-border"
       style={SHADOWS.floating}
     >
       <Icon
@@ -23,7 +23,12 @@ export default function ToastCard({ message, action, isError, onHide }) {
         size={18}
         tone={isError ? 'danger' : 'primary'}
       />
-      <AppText variant="caption" weight="semibold" className="flex-1 py-1">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={1.5}
+        className="flex-1 py-1"
+      >
         {message}
       </AppText>
       {action && (

@@ -32,7 +32,11 @@ export default function Toggle({ label, isOn, onChange, disabled = false }) {
         }`}
       >
         <Animated.View style={thumbStyle}>
-          <View className="h-6 w-6 rounded-full bg-on-brand" />
+          <View
+            className={`rounded-full ${
+              isOn ? 'h-6 w-6 bg-on-primary' : 'm-1 h-4 w-4 bg-text-muted'
+            }`}
+          />
         </Animated.View>
       </View>
     </Pressable>

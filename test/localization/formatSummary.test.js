@@ -37,9 +37,9 @@ test.each([
 
 test.each([
   [null, '1g/ngày'],
-  [2 * HOUR_MS, '1g/ngày · tăng 2g'],
-  [-2 * HOUR_MS, '1g/ngày · giảm 2g'],
-  [59000, '1g/ngày · không đổi'],
+  [2 * HOUR_MS, '1g/ngày · tổng tăng 2g'],
+  [-2 * HOUR_MS, '1g/ngày · tổng giảm 2g'],
+  [59000, '1g/ngày · tổng không đổi'],
 ])('formats a trend with changeMs %p', (changeMs, expected) => {
   expect(formatTrend({ dailyAverageMs: HOUR_MS, changeMs }, 'short')).toBe(
     expected,

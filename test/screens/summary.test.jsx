@@ -60,7 +60,7 @@ describe('a week', () => {
 
     await press('Tuần', 'radio');
 
-    expect(screen.getByText('45p/ngày · tăng 2g')).toBeOnTheScreen();
+    expect(screen.getByText('45p/ngày · tổng tăng 2g')).toBeOnTheScreen();
   });
 
   test("opens a day's Timeline from its column", async () => {
@@ -70,7 +70,7 @@ describe('a week', () => {
     await press('Thứ Ba, 12 tháng 1: chưa ghi gì');
 
     expect(
-      screen.getByText('Chưa có ghi nhận nào ngày 12 tháng 1'),
+      screen.getByText('Ngày 12 tháng 1 chưa có ghi nhận'),
     ).toBeOnTheScreen();
   });
 

@@ -105,7 +105,7 @@ describe('the timeline', () => {
     await advanceTime();
 
     expect(
-      screen.getByText('Chưa có ghi nhận nào ngày 7 tháng 1'),
+      screen.getByText('Ngày 7 tháng 1 chưa có ghi nhận'),
     ).toBeOnTheScreen();
   });
 
@@ -128,7 +128,7 @@ describe('the timeline', () => {
     await pressInSheet('Thứ Ba, 20 tháng 1, 2026');
 
     expect(
-      screen.getByText('Chưa có ghi nhận nào ngày 20 tháng 1, 2026'),
+      screen.getByText('Ngày 20 tháng 1, 2026 chưa có ghi nhận'),
     ).toBeOnTheScreen();
   });
 

@@ -96,7 +96,6 @@ export default function ActivityEditScreen({ route }) {
       isSaving={action.isPending}
       isFinished={isFinished}
       error={nameError ? null : action.error}
-      topFieldError={nameError}
       onSave={handleSave}
     >
       <ActivityNameField

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ListCard from '../../components/ListCard';
 import Logo from '../../components/Logo';
+import { useIsScreenShort } from '../../components/screenSize';
 import { showErrorToast } from '../../components/toasts';
 import { GROUP_COLORS, PAGE_MARGIN } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
@@ -17,6 +18,7 @@ import OnboardingReminder from './components/OnboardingReminder';
 export default function OnboardingScreen() {
   const services = useServices();
   const insets = useSafeAreaInsets();
+  const isShort = useIsScreenShort();
 
   return (
     <View
@@ -27,9 +29,14 @@ export default function OnboardingScreen() {
       }}
     >
       <ScrollView contentContainerClassName="grow justify-center gap-3.5 p-4">
-        <View className="items-center pb-3">
-          <Logo size={88} />
-          <AppText role="heading" variant="title" className="mt-3">
+        <View className={`items-center ${isShort ? '-mt-2' : 'pb-3'}`}>
+          <Logo size={isShort ? 48 : 88} />
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.5}
+            className={isShort ? 'mt-1' : 'mt-3'}
+          >
             {t('app.name')}
           </AppText>
           <AppText tone="textMuted" className="text-center">

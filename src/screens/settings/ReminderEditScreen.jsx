@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import EditorScreen from '../../components/EditorScreen';
-import ErrorMessage from '../../components/ErrorMessage';
+import FieldError from '../../components/FieldError';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
@@ -64,19 +64,23 @@ export default function ReminderEditScreen({ route }) {
           weekdays={fields.weekdays}
           onChange={weekdays => changeField('weekdays', weekdays)}
         />
-        {invalidField === 'weekdays' && <ErrorMessage error={save.error} />}
+        {invalidField === 'weekdays' && <FieldError error={save.error} />}
       </Section>
-      <TextField
-        label={t('reminders.message')}
-        value={fields.message}
-        lengthLimit={MAX_REMINDER_MESSAGE_LENGTH}
-        isInvalid={invalidField === 'message'}
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        onChangeText={message => changeField('message', message)}
-      />
-      {invalidField === 'message' && <ErrorMessage error={save.error} />}
+      <Section label={t('reminders.message')}>
+        <TextField
+          label={t('reminders.message')}
+          placeholder={t('reminders.messagePlaceholder')}
+          isLabelHidden
+          value={fields.message}
+          lengthLimit={MAX_REMINDER_MESSAGE_LENGTH}
+          isInvalid={invalidField === 'message'}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          onChangeText={message => changeField('message', message)}
+        />
+        {invalidField === 'message' && <FieldError error={save.error} />}
+      </Section>
       <ListCard>
         <ListRow
           title={t('reminders.enabled')}

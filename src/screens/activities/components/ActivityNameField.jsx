@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import ActivityIcon from '../../../components/ActivityIcon';
 import Button from '../../../components/Button';
-import ErrorMessage from '../../../components/ErrorMessage';
+import FieldError from '../../../components/FieldError';
 import TextField from '../../../components/TextField';
 import { MAX_ACTIVITY_NAME_LENGTH } from '../../../constants/limits';
 import { isStartable } from '../../../domain/activities';
@@ -31,7 +31,7 @@ export default function ActivityNameField({
           />
         </View>
       </View>
-      <ErrorMessage error={error} />
+      <FieldError error={error} />
       {duplicate && !isStartable(duplicate) && (
         <Button
           label={t('activities.restoreNamed', { name: duplicate.name })}

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import { showErrorToast } from '../../../components/toasts';
 import { useServices } from '../../../context/ServicesContext';
@@ -36,23 +37,23 @@ export default function ActivityRemoval({
     );
   }
   return (
-    <View className="flex-row gap-2">
-      <Button
-        label={archived ? t('activities.restore') : t('activities.archive')}
-        icon={archived ? faRotateLeft : faBoxArchive}
-        variant="tonal"
-        className="flex-1"
-        onPress={() => onSetArchived(!archived)}
-      />
-      {!isPreset && (
+    <View>
+      <ButtonRow>
         <Button
-          label={t('common.delete')}
-          icon={faTrashCan}
-          variant="dangerTonal"
-          className="flex-1"
-          onPress={askToDelete}
+          label={archived ? t('activities.restore') : t('activities.archive')}
+          icon={archived ? faRotateLeft : faBoxArchive}
+          variant="tonal"
+          onPress={() => onSetArchived(!archived)}
         />
-      )}
+        {!isPreset && (
+          <Button
+            label={t('common.delete')}
+            icon={faTrashCan}
+            variant="dangerTonal"
+            onPress={askToDelete}
+          />
+        )}
+      </ButtonRow>
       {openSheet === 'archive' && (
         <ConfirmSheet
           title={t('activities.deleteBlockedTitle')}

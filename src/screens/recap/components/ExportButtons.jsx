@@ -19,7 +19,7 @@ export default function ExportButtons({ pendingAction, onExport }) {
           icon={icon}
           variant={variant}
           isBusy={pendingAction === action}
-          maxFontScale={1.4}
+          maxFontScale={1.25}
           className="flex-1"
           onPress={() => onExport(action)}
         />

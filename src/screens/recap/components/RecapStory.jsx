@@ -1,3 +1,4 @@
+import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
 import { createRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,6 +46,7 @@ export default function RecapStory({ summary }) {
       <ExportButtons pendingAction={pendingAction} onExport={exportCard} />
       {isPermissionDenied && (
         <PermissionSheet
+          icon={faImages}
           title={t('recap.permissionTitle')}
           body={t('recap.permissionBody')}
           onClose={dismissDenial}

@@ -69,7 +69,11 @@ export default function DataSection() {
       </ListCard>
       {pick.data && <ImportSheet {...pick.data} onClose={pick.reset} />}
       {pick.error && (
-        <RefusedFileSheet error={pick.error} onClose={pick.reset} />
+        <RefusedFileSheet
+          error={pick.error}
+          onPickAgain={pick.start}
+          onClose={pick.reset}
+        />
       )}
       {isDeleting && <DeleteAllSheet onClose={() => setIsDeleting(false)} />}
     </Section>

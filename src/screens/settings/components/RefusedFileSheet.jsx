@@ -1,15 +1,18 @@
-import AppText from '../../../components/AppText';
+import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorMessage from '../../../components/ErrorMessage';
-import Sheet from '../../../components/Sheet';
 import { t } from '../../../localization/i18n';
 
-export default function RefusedFileSheet({ error, onClose }) {
+export default function RefusedFileSheet({ error, onPickAgain, onClose }) {
   return (
-    <Sheet title={t('import.refusedTitle')} onClose={onClose}>
+    <ConfirmSheet
+      title={t('import.refusedTitle')}
+      body={t('import.refusedBody')}
+      confirmLabel={t('import.pickAgain')}
+      cancelLabel={t('common.later')}
+      onConfirmed={onPickAgain}
+      onClose={onClose}
+    >
       <ErrorMessage error={error} fallbackKey="errors.fileUnreadable" />
-      <AppText tone="textMuted" className="px-1">
-        {t('import.refusedBody')}
-      </AppText>
-    </Sheet>
+    </ConfirmSheet>
   );
 }

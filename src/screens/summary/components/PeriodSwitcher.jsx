@@ -7,7 +7,7 @@ import { formatTime } from '../../../localization/formatDates';
 import { formatPeriod } from '../../../localization/formatSummary';
 import { t } from '../../../localization/i18n';
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.3;
 const NAME_CLASSES = 'min-h-[44px] flex-1 justify-center';
 
 /** The period's name between two arrows. For a past period, the name is a button that returns to now. */

@@ -1,12 +1,11 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useState } from 'react';
 import { View } from 'react-native';
 import ActivityGrid from '../../../components/ActivityGrid';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
 import GroupSections from '../../../components/GroupSections';
-import IconButton from '../../../components/IconButton';
 import SuggestionRow from '../../../components/SuggestionRow';
 import TextField from '../../../components/TextField';
 import { searchActivities } from '../../../domain/activities';
@@ -51,19 +50,24 @@ export default function ActivityPicker({
               onChangeText={setSearchText}
             />
           </View>
-          <IconButton
-            icon={faXmark}
-            label={t('picker.closeSearch')}
-            tone="textMuted"
+          <Button
+            label={t('common.cancel')}
+            aria-label={t('picker.closeSearch')}
+            variant="text"
+            size="medium"
+            maxFontScale={1.3}
+            className="-mr-2"
             onPress={() => setSearchText(null)}
           />
         </View>
         {matches.length > 0 ? (
           renderGrid(matches)
         ) : (
-          <AppText tone="textMuted" className="p-6 text-center">
-            {t('picker.noMatch')}
-          </AppText>
+          <EmptyState
+            icon={faMagnifyingGlass}
+            title={t('picker.noMatchTitle')}
+            body={t('picker.noMatchBody')}
+          />
         )}
       </View>
     );
@@ -80,6 +84,7 @@ export default function ActivityPicker({
           icon={faMagnifyingGlass}
           variant="tonal"
           size="small"
+          maxFontScale={1.3}
           onPress={() => setSearchText('')}
         />
       </View>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import { useServices } from '../../../context/ServicesContext';
 import { getSplitBounds } from '../../../domain/split';
@@ -22,12 +23,11 @@ export default function EntryActions({ values, draft, onError, onChanged }) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('entry.split')}
           icon={faScissors}
           variant="tonal"
-          className="flex-1"
           disabled={!canSplit}
           onPress={() =>
             services.entries.prepareSplit(draft).then(setSplitTarget, onError)
@@ -37,10 +37,9 @@ export default function EntryActions({ values, draft, onError, onChanged }) {
           label={t('common.delete')}
           icon={faTrashCan}
           variant="dangerTonal"
-          className="flex-1"
           onPress={() => setIsDeleteOpen(true)}
         />
-      </View>
+      </ButtonRow>
       {!canSplit && (
         <AppText variant="caption" tone="textMuted" className="px-1">
           {t('entry.tooShortToSplit')}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import ActivityIcon from '../../../components/ActivityIcon';
-import ErrorMessage from '../../../components/ErrorMessage';
+import FieldError from '../../../components/FieldError';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
@@ -34,7 +34,7 @@ export default function EntryActivityField({ values, error, onChange }) {
           onPress={() => setIsPickerOpen(true)}
         />
       </ListCard>
-      <ErrorMessage error={error} />
+      <FieldError error={error} />
       {isPickerOpen && (
         <ActivityPickerSheet
           startAt={values.startAt}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import EditorScreen from '../../../components/EditorScreen';
-import ErrorMessage from '../../../components/ErrorMessage';
+import FieldError from '../../../components/FieldError';
 import Section from '../../../components/Section';
 import TextField from '../../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
@@ -51,7 +51,6 @@ export default function EntryForm({ title, initialEntry }) {
       isSaving={save.isPending}
       isFinished={isFinished}
       error={errorField ? null : error}
-      topFieldError={getFieldError('activityId', 'startAt', 'endAt')}
       onSave={() =>
         isNew || hasChanges ? save.mutate(draft) : setIsFinished(true)
       }
@@ -81,7 +80,7 @@ export default function EntryForm({ title, initialEntry }) {
           value={values.note}
           onChangeText={note => changeFields({ note })}
         />
-        <ErrorMessage error={getFieldError('note')} />
+        <FieldError error={getFieldError('note')} />
       </Section>
       {!isNew && (
         <EntryActions

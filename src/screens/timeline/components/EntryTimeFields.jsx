@@ -1,5 +1,5 @@
 import Button from '../../../components/Button';
-import ErrorMessage from '../../../components/ErrorMessage';
+import FieldError from '../../../components/FieldError';
 import Section from '../../../components/Section';
 import TimeFieldRow from '../../../components/TimeFieldRow';
 import { keepUnchangedTime } from '../../../domain/pickedTime';
@@ -51,7 +51,7 @@ export default function EntryTimeFields({
           buildField('endAt', t('entry.end')),
         ]}
       />
-      <ErrorMessage error={error} />
+      <FieldError error={error} />
       {error?.params.adjustments && (
         <Button
           label={formatAdjustments(error.params, getActivity)}

@@ -39,7 +39,7 @@ export default function SplitTimeCard({ entry, bounds, splitAt, onChange }) {
         aria-label={t(labelKey, { duration: formatDuration(STEP_MS) })}
         variant="tonal"
         size="medium"
-        maxFontScale={1.3}
+        maxFontScale={1.15}
         disabled={splitAt === limit}
         onPress={() => moveTo(splitAt + stepMs)}
       />
@@ -48,7 +48,7 @@ export default function SplitTimeCard({ entry, bounds, splitAt, onChange }) {
 
   return (
     <Card className="gap-1 p-4">
-      <View className="flex-row items-center justify-center gap-4">
+      <View className="-mx-4 flex-row items-center justify-evenly">
         {renderStepButton('−', 'split.earlier', -STEP_MS, minimum)}
         <Pressable
           role="button"
