@@ -1,4 +1,4 @@
-const { parseTime } = require('../../test/e2e/support/preview');
+const { openLink, parseTime } = require('../../test/e2e/support/preview');
 const exportFile = require('../../test/fixtures/export-v1.json');
 const { LIMITS_SEED, LONG_NAME, TYPICAL_SEED, buildEntry } = require('./seeds');
 const {
@@ -54,7 +54,25 @@ const FLOWS = {
       stopped: [scrollBy(-5000), 'Dừng'],
       started: [advanceClock('40:00'), 'Làm việc'],
       roundedUp: ['Họp'],
+      errorToast: [
+        page => openLink(page, 'nhipngay://start/unknown'),
+        waitForText(/không còn nữa/),
+      ],
+      tooShortToSplit: [
+        expireToast,
+        scrollBy(-5000),
+        /^Họp, Bắt đầu/,
+        scrollToEnd,
+      ],
     },
+  },
+  allHidden: {
+    seed: {
+      activities: exportFile.activities
+        .filter(({ isPreset }) => isPreset)
+        .map(({ presetKey }) => ({ presetKey, hidden: true })),
+    },
+    scenes: { today: [], activities: [openTab('Việc')] },
   },
   forgottenTimer: {
     now: parseTime('09:00', '2027-01-15'),
@@ -80,6 +98,7 @@ const FLOWS = {
     seed: TYPICAL_SEED,
     scenes: {
       day: [TIMELINE],
+      morning: [scrollBy(-5000)],
       calendar: [/^Chọn ngày/],
       fillGap: [CLOSE, /^Chưa ghi, 11:30/],
       fillGapDiscard: [fillField('Ghi chú', 'Gọi cho mẹ'), CLOSE],
@@ -118,7 +137,12 @@ const FLOWS = {
       recapGroups: [NEXT_CARD],
       recapLongest: [NEXT_CARD],
       recapSaved: ['Lưu ảnh', waitForText('Đã lưu ảnh')],
-      photosDenied: [expireToast, denyPermission('photo'), 'Lưu ảnh'],
+      photosDenied: [
+        expireToast,
+        denyPermission('photo'),
+        'Lưu ảnh',
+        waitForText('Chưa được phép lưu ảnh'),
+      ],
     },
   },
   activities: {
@@ -152,8 +176,9 @@ const FLOWS = {
         BACK,
         'Bỏ thay đổi',
         importFile({ ...exportFile, entries: [{ id: 1 }] }),
+        waitForText('Không nhập được tệp'),
       ],
-      importPreview: [CLOSE, importFile(exportFile)],
+      importPreview: [CLOSE, importFile(exportFile), waitForText(/^Xuất lúc/)],
       importReplace: [pressRadio(/^Thay thế/)],
       importResult: [pressRadio(/^Gộp/), 'Gộp', waitForText(/^Đã nhập/)],
       deleteAll: ['Xong', 'Xoá toàn bộ dữ liệu'],

@@ -1,6 +1,7 @@
 const { parseTime } = require('../../test/e2e/support/preview');
 
 const GROUPS = ['life', 'work', 'self', 'leisure', 'family'];
+const BEDTIME_AT = parseTime('22:30', '2027-01-13');
 const LONG_NAME = 'Đưa Nguyễn Diễm đi tập bơi ở Nhuận Trạch';
 const LONG_NOTE = 'Kẹt xe ở cầu Sài Gòn nên đến muộn, phải gọi cho cô giáo. '
   .repeat(4)
@@ -15,12 +16,13 @@ const buildEntry = (activity, start, end, note = '') => ({
 
 /** Three weeks of history, then a day with a gap and a running entry. */
 const TYPICAL_SEED = {
-  sample: { entryCount: 500, endAt: parseTime('05:45') },
+  sample: { entryCount: 500, endAt: BEDTIME_AT },
   activities: [
     { name: 'Đón con', group: 'family', icon: '🎒' },
     { name: 'Học đàn', group: 'self', icon: '🎵', archived: true },
   ],
   entries: [
+    { activity: 'Ngủ', startAt: BEDTIME_AT, endAt: parseTime('05:45') },
     buildEntry('Chạy bộ', '05:45', '06:30', 'Quanh hồ'),
     buildEntry('Ăn sáng', '06:30', '07:00'),
     buildEntry('Đón con', '07:00', '07:15'),
