@@ -1,12 +1,12 @@
 import { View, useWindowDimensions } from 'react-native';
 import { PAGE_MARGIN } from '../constants/theme';
-import { clamp } from '../domain/minutes';
+import { clamp } from '../domain/numbers';
 import ActivityTile from './ActivityTile';
 
 const TILE_GAP = 6;
-const MIN_TILE_WIDTH = 56;
+const MIN_TILE_WIDTH = 52;
 
-/** Tiles across the page: five columns, fewer on a narrow screen or at a large font size. */
+/** Tiles across the page: five columns, fewer at a large font size. */
 export default function ActivityGrid({
   activities,
   selectedId,

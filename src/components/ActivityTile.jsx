@@ -31,7 +31,7 @@ function ActivityTile({ activity, width, isSelected, onPress, onEdit }) {
         </AppText>
       </View>
       <View
-        className="h-[3px] w-[18px] rounded-full"
+        className="mt-px h-[3px] w-[18px] rounded-full"
         style={{ backgroundColor: activity.color }}
       />
     </SpringPressable>

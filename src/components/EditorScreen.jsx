@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN } from '../constants/theme';
-import { clamp } from '../domain/minutes';
+import { clamp } from '../domain/numbers';
 import { useReloadLock } from '../hooks/useReloadLock';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { t } from '../localization/i18n';

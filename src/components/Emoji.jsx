@@ -9,7 +9,7 @@ export default function Emoji({ symbol, size }) {
       aria-hidden
       allowFontScaling={false}
       numberOfLines={1}
-      className="text-text"
+      className="shrink-0 text-text"
       style={style}
     >
       {symbol}

@@ -1,6 +1,6 @@
 import { MIN_ENTRY_DURATION_MS } from '../constants/limits';
 import { HOUR_MS } from '../constants/time';
-import { clamp } from './minutes';
+import { clamp } from './numbers';
 
 const FORGOTTEN_AFTER_MS = 16 * HOUR_MS;
 

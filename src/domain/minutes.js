@@ -12,6 +12,12 @@ export function isSameMinute(first, second) {
   return floorToMinute(first) === floorToMinute(second);
 }
 
-export function clamp(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
+/**
+ * Returns the duration to show beside a range's clock times, which drop their seconds:
+ * 05:09:10–05:23:50 reads "05:09 – 05:23, 14p".
+ */
+export function getClockDuration({ startAt, endAt }) {
+  return isSameMinute(startAt, endAt)
+    ? endAt - startAt
+    : floorToMinute(endAt) - floorToMinute(startAt);
 }

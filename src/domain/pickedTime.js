@@ -1,5 +1,6 @@
 import { set } from 'date-fns/set';
-import { clamp, floorToMinute, isSameMinute } from './minutes';
+import { floorToMinute, isSameMinute } from './minutes';
+import { clamp } from './numbers';
 import { listDayRanges } from './periods';
 
 /** Returns the date of dateSource at the hour and minute of timeSource, with second 0. */

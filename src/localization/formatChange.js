@@ -1,3 +1,4 @@
+import { getClockDuration } from '../domain/minutes';
 import { formatDuration } from './formatDurations';
 import { t } from './i18n';
 
@@ -12,6 +13,8 @@ export function formatChange({ kind, before, after }, getActivity) {
   const entry = kind === 'replace' ? before[0] : after[0] ?? before[0];
   return t(`changes.${kind}`, {
     name: getActivity(entry.activityId).name,
-    duration: formatDuration((entry.endAt ?? entry.startAt) - entry.startAt),
+    duration: formatDuration(
+      getClockDuration({ ...entry, endAt: entry.endAt ?? entry.startAt }),
+    ),
   });
 }

@@ -209,7 +209,7 @@ describe('names the position and field of a bad record', () => {
     ],
     [
       { exportedAt: '14/01/2027' },
-      'Phần đầu tệp, lúc xuất (exportedAt): giá trị không hợp lệ.',
+      'Phần đầu tệp, thời điểm xuất (exportedAt): giá trị không hợp lệ.',
     ],
     [
       { entries: {} },

@@ -45,6 +45,25 @@ describe('the timeline', () => {
     expect(screen.getByText('Chưa ghi 8 giờ 45 phút')).toBeOnTheScreen();
   });
 
+  test('shows a duration that agrees with the clock times', async () => {
+    await renderTimeline({ entries: [{ start: '05:09:10', end: '05:23:50' }] });
+
+    expect(
+      screen.getByRole('button', { name: 'Làm việc, 05:09 – 05:23, 14 phút' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('adds an entry to a day that has entries', async () => {
+    await renderTimeline({ entries: [SLEEP] });
+    await press('Thứ Tư, 13 tháng 1');
+
+    await press('Ghi lại việc đã làm');
+
+    expect(
+      screen.getByRole('button', { name: 'Bắt đầu, ngày Thứ Tư, 13/1' }),
+    ).toBeOnTheScreen();
+  });
+
   test('shows a note', async () => {
     await renderTimeline({ entries: [{ ...SLEEP, note: 'Con sốt' }] });
 
@@ -182,7 +201,7 @@ describe('Fill Gap', () => {
 
     expect(
       screen.getByRole('button', {
-        name: 'Chạy bộ, 07:00 – 08:00, 59 phút, Quanh hồ',
+        name: 'Chạy bộ, 07:00 – 08:00, 1 giờ, Quanh hồ',
       }),
     ).toBeOnTheScreen();
   });

@@ -12,6 +12,7 @@ import {
   press,
   pressInSheet,
   renderApp,
+  typeText,
 } from '../support/renderApp';
 
 const RUNNING_MEETING = { activity: 'Họp', start: '13:30' };
@@ -99,6 +100,17 @@ describe('the running card', () => {
     await press('Họp, Bắt đầu lúc 13:30');
 
     expect(screen.getByText('Sửa ghi nhận')).toBeOnTheScreen();
+  });
+
+  test('confirms an edit in place of a toast', async () => {
+    await renderApp({ entries: [RUNNING_MEETING] });
+    await press('Họp, Bắt đầu lúc 13:30');
+    await typeText('Ghi chú', 'Giao ban');
+
+    await press('Lưu');
+
+    expect(getCard().getByText('Đã lưu thay đổi')).toBeOnTheScreen();
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 
   test('is followed by a compact bar once it scrolls away', async () => {

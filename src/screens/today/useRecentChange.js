@@ -6,32 +6,26 @@ import { useIsBefore } from '../../hooks/useIsBefore';
 import { formatChange } from '../../localization/formatChange';
 
 const UNDO_OFFER_MS = 2 * MINUTE_MS;
-// Corrections made on other screens are confirmed by a toast.
-const LOGGING_KINDS = [
-  'start',
-  'switch',
-  'stop',
-  'discardShort',
-  'roundUp',
-  'replace',
-  'lateStart',
-];
+const MESSAGE_VISIBLE_MS = 4000;
 
-/** Returns { message, changedAt, undo } for two minutes after a start, switch or stop, else null. */
+/** Returns { message, isMessageNew, undo } for two minutes after a change to entries, else null. */
 export function useRecentChange() {
   const services = useServices();
   const getActivity = useActivityLookup();
   const { change } = useLatest();
-  const isRecent = useIsBefore(
-    LOGGING_KINDS.includes(change?.kind) ? change.changedAt + UNDO_OFFER_MS : 0,
+  const changedAt = change?.changedAt ?? 0;
+  const message = change && formatChange(change, getActivity);
+  const isRecent = useIsBefore(changedAt + UNDO_OFFER_MS);
+  const isMessageNew = useIsBefore(
+    message ? changedAt + MESSAGE_VISIBLE_MS : 0,
   );
 
-  if (!isRecent) {
+  if (!change || !isRecent) {
     return null;
   }
   return {
-    message: formatChange(change, getActivity),
-    changedAt: change.changedAt,
+    message,
+    isMessageNew,
     undo: () => services.entries.undoChange(change).catch(showErrorToast),
   };
 }

@@ -45,7 +45,7 @@ export default function TabBar({ state, navigation }) {
       </View>
       <View
         role="tablist"
-        className="flex-row rounded-full border border-surface bg-surface px-2 dark:border-border"
+        className="flex-row rounded-full border border-surface bg-surface px-1 dark:border-border"
         style={styles.bar}
       >
         {tabButtons.slice(0, 2)}

@@ -30,6 +30,7 @@ export default function TabButton({ routeName, isSelected, onPress }) {
         weight={isSelected ? 'bold' : 'medium'}
         tone={tone}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
       >
         {t(`tabs.${routeName}`)}

@@ -1,4 +1,4 @@
-import { floorToMinute } from '../../../domain/minutes';
+import { getClockDuration } from '../../../domain/minutes';
 import { findLongestSegment } from '../../../domain/recap';
 import { useActivityLookup } from '../../../hooks/coreQueries';
 import { formatTimeRange } from '../../../localization/formatDates';
@@ -10,9 +10,6 @@ import CardFrame from './CardFrame';
 export default function LongestEntryCard({ summary: { period, segments } }) {
   const getActivity = useActivityLookup();
   const segment = findLongestSegment(segments);
-  // The caption's clock times drop their seconds, and the duration must agree with them.
-  const durationMs =
-    floorToMinute(segment.endAt) - floorToMinute(segment.startAt);
 
   return (
     <CardFrame
@@ -23,7 +20,7 @@ export default function LongestEntryCard({ summary: { period, segments } }) {
     >
       <ActivitySpotlight
         activity={getActivity(segment.entry.activityId)}
-        durationMs={durationMs}
+        durationMs={getClockDuration(segment)}
         caption={
           period.kind === 'week'
             ? formatWeekdayTimeRange(segment)

@@ -3,6 +3,7 @@ import AppText from '../../../components/AppText';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
+import { getClockDuration } from '../../../domain/minutes';
 import {
   formatLongDate,
   formatTime,
@@ -19,7 +20,7 @@ export default function DayEntryList({ day, now }) {
 
   function renderSegment(segment) {
     const { entry, startAt, endAt } = segment;
-    const durationMs = endAt - startAt;
+    const durationMs = getClockDuration(segment);
     const title =
       entry.endAt === null && endAt === now
         ? `${formatTime(startAt)} – ${t('timeline.running')}`

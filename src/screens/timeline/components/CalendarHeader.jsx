@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { MIN_ENTRY_TIME } from '../../../constants/limits';
-import { clamp } from '../../../domain/minutes';
+import { clamp } from '../../../domain/numbers';
 import { getWeekRange, listDayRanges } from '../../../domain/periods';
 import { useSettings } from '../../../hooks/coreQueries';
 import { formatShortWeekday } from '../../../localization/formatDates';

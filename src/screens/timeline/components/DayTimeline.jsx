@@ -1,13 +1,16 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../../components/Button';
 import QueryFallback from '../../../components/QueryFallback';
 import { PAGE_MARGIN } from '../../../constants/theme';
 import { buildTimelineRows } from '../../../domain/gaps';
 import { useActivityLookup } from '../../../hooks/coreQueries';
 import { useEntriesInRange } from '../../../hooks/useEntriesInRange';
 import { useNow } from '../../../hooks/useNow';
+import { t } from '../../../localization/i18n';
 import DayTotalsCard from './DayTotalsCard';
 import EmptyDay from './EmptyDay';
 import FillGapSheet from './FillGapSheet';
@@ -70,6 +73,15 @@ export default function DayTimeline({ dayRange }) {
               onPress={openRow}
             />
           ))}
+          <Button
+            label={t('tabs.addEntry')}
+            icon={faPlus}
+            variant="text"
+            size="medium"
+            onPress={() =>
+              navigation.navigate('EntryEdit', { dayAt: dayRange.startAt })
+            }
+          />
         </View>
       </ScrollView>
       {openGap && (

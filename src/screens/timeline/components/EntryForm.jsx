@@ -1,3 +1,7 @@
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+} from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import EditorScreen from '../../../components/EditorScreen';
@@ -6,15 +10,22 @@ import Section from '../../../components/Section';
 import TextField from '../../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { useServices } from '../../../context/ServicesContext';
-import { useChangeToast } from '../../../hooks/useChangeToast';
 import { useFormValues } from '../../../hooks/useFormValues';
 import { t } from '../../../localization/i18n';
+import { useChangeToast } from '../useChangeToast';
 import EntryActions from './EntryActions';
 import EntryActivityField from './EntryActivityField';
 import EntryTimeFields from './EntryTimeFields';
 
+function isOpenedFromToday(navigation) {
+  const previousRoute = navigation.getState().routes.at(-2);
+  const tabName = getFocusedRouteNameFromRoute(previousRoute) ?? 'Today';
+  return previousRoute.name === 'Tabs' && tabName === 'Today';
+}
+
 /** Edits initialEntry, or adds it if it has no id. */
 export default function EntryForm({ title, initialEntry }) {
+  const navigation = useNavigation();
   const services = useServices();
   const showChangeToast = useChangeToast();
   const { values, changedFields, hasChanges, setFields } =
@@ -25,7 +36,10 @@ export default function EntryForm({ title, initialEntry }) {
   const draft = { id: initialEntry.id, fields: isNew ? values : changedFields };
 
   function finish(change) {
-    showChangeToast(change);
+    // Today confirms in its card, where nothing covers the tiles.
+    if (!isOpenedFromToday(navigation)) {
+      showChangeToast(change);
+    }
     setIsFinished(true);
   }
 

@@ -2,6 +2,7 @@ import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
 import Section from '../../../components/Section';
 import TimeFieldRow from '../../../components/TimeFieldRow';
+import { getClockDuration } from '../../../domain/minutes';
 import { keepUnchangedTime } from '../../../domain/pickedTime';
 import { useActivityLookup } from '../../../hooks/coreQueries';
 import { useNow } from '../../../hooks/useNow';
@@ -20,7 +21,10 @@ export default function EntryTimeFields({
 }) {
   const now = useNow();
   const getActivity = useActivityLookup();
-  const durationMs = (values.endAt ?? now) - values.startAt;
+  const durationMs = getClockDuration({
+    ...values,
+    endAt: values.endAt ?? now,
+  });
   const isEndAdded = initialEntry.endAt === null && values.endAt !== null;
 
   function buildField(name, label) {

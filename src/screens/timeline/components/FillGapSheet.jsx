@@ -8,13 +8,14 @@ import TextField from '../../../components/TextField';
 import TimeFieldRow from '../../../components/TimeFieldRow';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { useServices } from '../../../context/ServicesContext';
+import { getClockDuration } from '../../../domain/minutes';
 import { keepUnchangedTime } from '../../../domain/pickedTime';
-import { useChangeToast } from '../../../hooks/useChangeToast';
 import { useFormValues } from '../../../hooks/useFormValues';
 import { formatEndTime, formatTime } from '../../../localization/formatDates';
 import { formatDuration } from '../../../localization/formatDurations';
 import { t } from '../../../localization/i18n';
 import { useBoundedTime } from '../useBoundedTime';
+import { useChangeToast } from '../useChangeToast';
 import ActivityPicker from './ActivityPicker';
 
 /** Tapping an activity saves, so the times and the note stand above the activities. */
@@ -74,7 +75,7 @@ export default function FillGapSheet({ gap, onClose }) {
       ref={sheetRef}
       title={t('fillGap.title')}
       subtitle={t('fillGap.subtitle', {
-        duration: formatDuration(Math.max(0, values.endAt - values.startAt)),
+        duration: formatDuration(Math.max(0, getClockDuration(values))),
       })}
       isTall
       hasDragControls

@@ -1,5 +1,6 @@
 import ActivityIcon from '../../../components/ActivityIcon';
 import ListRow from '../../../components/ListRow';
+import { getClockDuration } from '../../../domain/minutes';
 import { formatShortDuration } from '../../../localization/formatDurations';
 import { formatRowTimes } from '../formatRowTimes';
 
@@ -12,9 +13,7 @@ export default function SplitPartRow({
 }) {
   const timesText = formatRowTimes(range, dayRange);
   const durationText =
-    range.endAt === null
-      ? null
-      : formatShortDuration(range.endAt - range.startAt);
+    range.endAt === null ? null : formatShortDuration(getClockDuration(range));
 
   return (
     <ListRow

@@ -7,7 +7,7 @@ import Card from '../../../components/Card';
 import ErrorMessage from '../../../components/ErrorMessage';
 import { MINUTE_MS } from '../../../constants/time';
 import { usePlatform } from '../../../context/PlatformContext';
-import { clamp } from '../../../domain/minutes';
+import { clamp } from '../../../domain/numbers';
 import { useThemeColors } from '../../../hooks/useThemeColors';
 import { formatEndTime, formatTime } from '../../../localization/formatDates';
 import {

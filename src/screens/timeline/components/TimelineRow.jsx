@@ -2,7 +2,9 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import ActivityIcon from '../../../components/ActivityIcon';
 import AppText from '../../../components/AppText';
+import { useIsScreenNarrow } from '../../../components/screenSize';
 import { SHADOWS } from '../../../constants/theme';
+import { getClockDuration } from '../../../domain/minutes';
 import { getDayRange } from '../../../domain/periods';
 import { formatTime } from '../../../localization/formatDates';
 import {
@@ -12,6 +14,8 @@ import {
 import { t } from '../../../localization/i18n';
 import { formatRowTimes } from '../formatRowTimes';
 import PlusBadge from './PlusBadge';
+
+const MIN_WIDTH_WITH_SIDE_COLUMNS = 260;
 
 const SURFACE_CLASSES = {
   entry: 'border-surface bg-surface',
@@ -28,25 +32,28 @@ function getRowKind({ entry }) {
 
 /** An entry, or a gap if activity is null. The other props are a row of buildTimelineRows. */
 function TimelineRow({ activity, dayAt, onPress, ...row }) {
+  const isNarrow = useIsScreenNarrow(MIN_WIDTH_WITH_SIDE_COLUMNS);
   const kind = getRowKind(row);
   const title = activity?.name ?? t('common.unlogged');
   const timesText = formatRowTimes(row.entry ?? row, getDayRange(dayAt));
   const note = row.entry?.note;
-  const durationMs = row.endAt - row.startAt;
+  const durationMs = getClockDuration(row);
   const tone = kind === 'gap' ? 'textMuted' : 'text';
 
   return (
     <View className="flex-row items-center gap-2">
-      <AppText
-        aria-hidden
-        variant="tile"
-        tone="textMuted"
-        isTabular
-        maxFontSizeMultiplier={1.3}
-        className="min-w-[38px]"
-      >
-        {formatTime(row.startAt)}
-      </AppText>
+      {!isNarrow && (
+        <AppText
+          aria-hidden
+          variant="tile"
+          tone="textMuted"
+          isTabular
+          maxFontSizeMultiplier={1.3}
+          className="min-w-[38px]"
+        >
+          {formatTime(row.startAt)}
+        </AppText>
+      )}
       <Pressable
         role="button"
         aria-label={[title, timesText, formatDuration(durationMs), note]
@@ -68,7 +75,9 @@ function TimelineRow({ activity, dayAt, onPress, ...row }) {
             variant="caption"
             tone={kind === 'running' ? 'primary' : 'textMuted'}
           >
-            {timesText}
+            {isNarrow
+              ? `${timesText} · ${formatShortDuration(durationMs)}`
+              : timesText}
           </AppText>
           {note ? (
             <AppText variant="caption" numberOfLines={2}>
@@ -76,14 +85,16 @@ function TimelineRow({ activity, dayAt, onPress, ...row }) {
             </AppText>
           ) : null}
         </View>
-        <AppText
-          variant="caption"
-          weight="bold"
-          tone={tone}
-          maxFontSizeMultiplier={1.3}
-        >
-          {formatShortDuration(durationMs)}
-        </AppText>
+        {!isNarrow && (
+          <AppText
+            variant="caption"
+            weight="bold"
+            tone={tone}
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatShortDuration(durationMs)}
+          </AppText>
+        )}
       </Pressable>
     </View>
   );

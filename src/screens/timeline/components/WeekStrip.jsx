@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { View, VirtualizedList, useWindowDimensions } from 'react-native';
 import { MIN_ENTRY_TIME } from '../../../constants/limits';
 import { DAYS_PER_WEEK } from '../../../constants/time';
-import { clamp } from '../../../domain/minutes';
+import { clamp } from '../../../domain/numbers';
 import {
   getDayStart,
   getWeekRange,

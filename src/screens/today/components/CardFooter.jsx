@@ -5,14 +5,9 @@ import CardMessage from './CardMessage';
 import LateStartChoices from './LateStartChoices';
 import TodayStrip from './TodayStrip';
 
-const MESSAGE_VISIBLE_MS = 4000;
-
 /** After a tap: its message if it has one, then the late-start choices. Otherwise the day's strip. */
 export default function CardFooter({ runningEntry, recentChange }) {
-  const message = runningEntry ? recentChange?.message : null;
-  const isMessageVisible = useIsBefore(
-    message ? recentChange.changedAt + MESSAGE_VISIBLE_MS : 0,
-  );
+  const isMessageVisible = runningEntry !== null && recentChange?.isMessageNew;
   const isLateStartOffered = useIsBefore(
     runningEntry ? getLateStartDeadline(runningEntry) : 0,
   );
@@ -21,7 +16,7 @@ export default function CardFooter({ runningEntry, recentChange }) {
     <View className="min-h-[36px] justify-end">
       {isMessageVisible && (
         <View className="grow flex-row items-center">
-          <CardMessage message={message} />
+          <CardMessage message={recentChange.message} />
         </View>
       )}
       {!isMessageVisible &&

@@ -1,13 +1,11 @@
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import { useServices } from '../../../context/ServicesContext';
 import { useActivityLookup } from '../../../hooks/coreQueries';
-import { useChangeToast } from '../../../hooks/useChangeToast';
 import { formatTimeWithDay } from '../../../localization/formatDates';
 import { t } from '../../../localization/i18n';
 
 export default function ClockBeforeStartSheet({ runningEntry, onClose }) {
   const services = useServices();
-  const showChangeToast = useChangeToast();
   const { name } = useActivityLookup()(runningEntry.activityId);
 
   return (
@@ -21,7 +19,6 @@ export default function ClockBeforeStartSheet({ runningEntry, onClose }) {
       confirmVariant="danger"
       cancelLabel={t('clock.keep')}
       action={() => services.entries.remove(runningEntry.id)}
-      onConfirmed={showChangeToast}
       onClose={onClose}
     />
   );

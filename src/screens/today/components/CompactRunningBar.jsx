@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Emoji from '../../../components/Emoji';
 import { useActivityLookup, useRunningEntry } from '../../../hooks/coreQueries';
-import { CARD_FONT_SCALE } from '../cardLayout';
+import { CARD_FONT_SCALE, useIsCardNarrow } from '../cardLayout';
 import { useRecentChange } from '../useRecentChange';
 import BrandSurface from './BrandSurface';
 import CardMessage from './CardMessage';
@@ -14,6 +14,7 @@ import UndoButton from './UndoButton';
 export default function CompactRunningBar() {
   const runningEntry = useRunningEntry();
   const recentChange = useRecentChange();
+  const isNarrow = useIsCardNarrow();
   const activity = useActivityLookup()(runningEntry?.activityId);
 
   if (!runningEntry && !recentChange) {
@@ -26,9 +27,9 @@ export default function CompactRunningBar() {
         isRunning={runningEntry !== null}
         className="min-h-[60px] flex-row items-center gap-2 py-2 pl-4 pr-2"
       >
-        {runningEntry ? (
+        {runningEntry && !recentChange?.isMessageNew ? (
           <>
-            <Emoji symbol={activity.icon} size={22} />
+            {!isNarrow && <Emoji symbol={activity.icon} size={22} />}
             <View className="flex-1">
               <AppText
                 variant="caption"

@@ -6,6 +6,7 @@ import Sheet from '../../../components/Sheet';
 import TimeFieldRow from '../../../components/TimeFieldRow';
 import { useServices } from '../../../context/ServicesContext';
 import { getDefaultEndTime } from '../../../domain/forgottenTimer';
+import { getClockDuration } from '../../../domain/minutes';
 import { useActivityLookup, useDeviceState } from '../../../hooks/coreQueries';
 import {
   formatShortDate,
@@ -29,7 +30,7 @@ export default function EndTimeSheet({ runningEntry, nextCommand, onClose }) {
     onSuccess: () => sheetRef.current.close(),
   });
 
-  const durationMs = endAt - runningEntry.startAt;
+  const durationMs = getClockDuration({ ...runningEntry, endAt });
   const endField = {
     label:
       durationMs > 0

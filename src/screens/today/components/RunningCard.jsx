@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { clamp } from '../../../domain/minutes';
+import { clamp } from '../../../domain/numbers';
 import { useRunningEntry } from '../../../hooks/coreQueries';
 import { CARD_FONT_SCALE } from '../cardLayout';
 import { useRecentChange } from '../useRecentChange';

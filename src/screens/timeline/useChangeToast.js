@@ -1,8 +1,8 @@
-import { showErrorToast, showToast } from '../components/toasts';
-import { useServices } from '../context/ServicesContext';
-import { formatChange } from '../localization/formatChange';
-import { t } from '../localization/i18n';
-import { useActivityLookup } from './coreQueries';
+import { showErrorToast, showToast } from '../../components/toasts';
+import { useServices } from '../../context/ServicesContext';
+import { formatChange } from '../../localization/formatChange';
+import { t } from '../../localization/i18n';
+import { useActivityLookup } from '../../hooks/coreQueries';
 
 /** Returns showChangeToast(change), which confirms a change to entries and offers to undo it. */
 export function useChangeToast() {
