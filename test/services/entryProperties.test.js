@@ -4,7 +4,7 @@ import {
   listAllEntries,
   operationArbitrary,
 } from '../support/entryOperations';
-import { launchServices } from '../support/launchServices';
+import { launchServices, startServices } from '../support/launchServices';
 
 function checkOperationSequences(checkOperation) {
   const sequences = fc.array(operationArbitrary, {
@@ -13,9 +13,9 @@ function checkOperationSequences(checkOperation) {
   });
   return fc.assert(
     fc.asyncProperty(sequences, async operations => {
-      const { services } = await launchServices({ now: '21:00' });
+      const { platform, services } = await launchServices({ now: '21:00' });
       for (const operation of operations) {
-        await checkOperation(services, operation);
+        await checkOperation(services, operation, platform);
       }
     }),
     { seed: 20270114, numRuns: 60 },
@@ -53,5 +53,18 @@ test('any operation, undone or rejected, leaves exactly the previous rows', asyn
 
     expect(await listAllEntries(services)).toEqual(previousEntries);
     await applyOperation(services, { ...operation, clockStepMs: 0 });
+  });
+});
+
+test('the cached start counts equal those of a new launch', async () => {
+  await checkOperationSequences(async (services, operation, platform) => {
+    const change = await applyOperation(services, operation);
+    if (change && operation.entryIndex % 4 === 0) {
+      await services.entries.undoChange(change);
+    }
+
+    expect(await services.suggestions.getStartCounts()).toEqual(
+      await startServices(platform).suggestions.getStartCounts(),
+    );
   });
 });

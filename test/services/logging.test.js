@@ -224,3 +224,12 @@ test('suggestions count only the starts of the last 28 × 24 hours', async () =>
 
   expect([...startCounts.keys()]).toEqual([getPreset('Cà phê').id]);
 });
+
+test('suggestions forget their history after delete all', async () => {
+  const { services } = await launchServices({ entries: [{ start: '09:00' }] });
+  await services.suggestions.getStartCounts();
+
+  await services.deletion.deleteAll();
+
+  expect((await services.suggestions.getStartCounts()).size).toBe(0);
+});
