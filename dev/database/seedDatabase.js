@@ -35,7 +35,7 @@ export async function seedDatabase(seed = {}) {
 
   await resetDevice();
   const database = createDatabase(createDatabaseDriver({ isPersistent: true }));
-  await database.transaction(async connection => {
+  await database.runTransaction(async connection => {
     await deleteAllActivities(connection);
     await insertActivities(connection, activities);
     await insertEntries(connection, entries);

@@ -32,7 +32,15 @@ export default function ConfirmSheet({
   const isNarrow = useIsScreenNarrow(MIN_ICON_SCREEN_WIDTH);
   const confirmation = useMutation({
     mutationFn: async () => action?.(),
-    onSuccess: result => sheetRef.current.close(() => onConfirmed?.(result)),
+    onSuccess(result) {
+      const reportResult = () => onConfirmed?.(result);
+      // Dismissing the sheet does not cancel an action that has begun.
+      if (sheetRef.current) {
+        sheetRef.current.close(reportResult);
+      } else {
+        reportResult();
+      }
+    },
   });
 
   function handleConfirm() {

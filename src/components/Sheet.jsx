@@ -13,7 +13,7 @@ const presentationMutex = new Mutex();
 
 /**
  * A bottom sheet that opens once it is mounted and no other is open, and calls onClose once it has closed.
- * - ref.current.close(afterClose) closes it. Navigate or open a system dialog only in afterClose.
+ * - ref.current.close(afterClose) closes it. Navigate only in afterClose.
  * - ref.current.dismiss() acts as the user's dismissal: it calls onBack if that is given, asks first
  *   if hasUnsavedChanges, and does nothing while isLocked.
  * - hasDragControls turns swipe-to-close off, which would take the touches of a slider or a time picker.

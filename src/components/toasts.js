@@ -5,7 +5,7 @@ import { formatError } from '../localization/formatError';
 const VISIBLE_MS = 3000;
 const LONG_VISIBLE_MS = 7000;
 
-function show({ message, action, isError = false }) {
+function presentToast({ message, action, isError = false }) {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'app',
@@ -16,9 +16,9 @@ function show({ message, action, isError = false }) {
 
 /** action is an optional { label, onPress }. Toasts render beneath sheets, so a sheet shows its messages inline. */
 export function showToast(message, action) {
-  show({ message, action });
+  presentToast({ message, action });
 }
 
 export function showErrorToast(error, fallbackKey) {
-  show({ message: formatError(error, fallbackKey), isError: true });
+  presentToast({ message: formatError(error, fallbackKey), isError: true });
 }

@@ -24,7 +24,7 @@ export function createDatabase(driver) {
     await discardedConnection?.close().catch(() => {});
   }
 
-  async function runTransaction(operation) {
+  async function commitOrRollBack(operation) {
     await connection.execute('BEGIN');
     try {
       const result = await operation(connection);
@@ -41,7 +41,7 @@ export function createDatabase(driver) {
     connection = await driver.open();
     try {
       await enableForeignKeys(connection);
-      await runTransaction(migrateSchema);
+      await commitOrRollBack(migrateSchema);
     } catch (error) {
       await discardConnection();
       throw error;
@@ -59,13 +59,13 @@ export function createDatabase(driver) {
   }
 
   /** Runs operation(connection) in a transaction, then onCommit(result) before any other operation. */
-  function transaction(operation, onCommit) {
+  function runTransaction(operation, onCommit) {
     return withConnection(async () => {
-      const result = await runTransaction(operation);
+      const result = await commitOrRollBack(operation);
       onCommit?.(result);
       return result;
     });
   }
 
-  return { withConnection, transaction };
+  return { withConnection, runTransaction };
 }

@@ -5,7 +5,6 @@ const DEFAULT_DEVICE_STATE = {
   isRunningNotificationEnabled: false,
   lastForegroundAt: 0,
   reloadedUtcOffset: null,
-  triggerConditions: null,
 };
 
 export async function getDeviceState(connection) {

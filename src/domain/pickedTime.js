@@ -22,10 +22,10 @@ export function keepUnchangedTime(pickedTime, originalTime) {
 }
 
 /**
- * Places the hour and minute of pickedTime in [minimum, maximum], which may span several days,
+ * Finds the hour and minute of pickedTime in [minimum, maximum], which may span several days,
  * as near to currentTime as possible. Returns { time, isClamped }.
  */
-export function placeTimeInBounds(
+export function resolveTimeInBounds(
   pickedTime,
   currentTime,
   { minimum, maximum },

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { REMINDER_CHANNEL_ID } from '../constants/notificationChannels';
 import { useServices } from '../context/ServicesContext';
 
 export function useRemindersQuery() {
@@ -10,10 +11,11 @@ export function useRemindersQuery() {
 }
 
 /** The query of services.reminders.getStatus, which useAppLifecycle also refreshes on foreground. */
-export function useNotificationStatusQuery() {
+export function useNotificationStatusQuery(channelId = REMINDER_CHANNEL_ID) {
+  const services = useServices();
   return useQuery({
-    queryKey: ['notificationStatus'],
-    queryFn: useServices().reminders.getStatus,
+    queryKey: ['notificationStatus', channelId],
+    queryFn: () => services.reminders.getStatus(channelId),
     // Enabling a reminder or the running notification may have granted the permission.
     meta: { tableNames: ['reminders', 'deviceState'] },
   });

@@ -14,8 +14,8 @@ export function useAppLifecycle() {
 
   useEffect(
     () =>
-      services.status.subscribeToFailures(error =>
-        showErrorToast(error, 'errors.publishFailed'),
+      services.status.subscribeToFailures(() =>
+        showErrorToast(null, 'errors.publishFailed'),
       ),
     [services],
   );
@@ -34,7 +34,7 @@ export function useAppLifecycle() {
     recordForegroundTime();
     services.status.publish();
     services.timeZone
-      .synchronize()
+      .synchronizeZone()
       .catch(error => showErrorToast(error, 'errors.timeZoneFailed'));
     services.reminders
       .reconcile()

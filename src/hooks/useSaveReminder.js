@@ -15,6 +15,6 @@ export function useSaveReminder({ onSuccess, onError } = {}) {
       }
       onSuccess?.(result);
     },
-    onError: error => onError?.(error),
+    onError,
   });
 }

@@ -16,7 +16,7 @@ export function toPath(uri) {
   return decodeURIComponent(uri.slice(FILE_SCHEME.length));
 }
 
-export function toUri(path) {
+function toUri(path) {
   return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
 }
 

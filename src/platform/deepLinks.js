@@ -16,16 +16,18 @@ async function deliverPendingLinks() {
 
 export const deepLinks = {
   /**
-   * Calls listener(url) once for the launch link and once for each later link.
+   * Calls listener(url) once for the launch link and once for each later link, and onError(error)
+   * if the links cannot be read.
    * Returns the function that unsubscribes.
    *
    * Linking.getInitialURL repeats the launch link, and the url event is lost while the runtime
    * starts. The native module therefore queues every link, and the event only signals a new one.
    */
-  subscribe(listener) {
+  subscribe(listener, onError) {
+    const deliverLinks = () => deliverPendingLinks().catch(onError);
     listeners.push(listener);
-    const subscription = Linking.addEventListener('url', deliverPendingLinks);
-    deliverPendingLinks();
+    const subscription = Linking.addEventListener('url', deliverLinks);
+    deliverLinks();
     return () => {
       subscription.remove();
       listeners = listeners.filter(candidate => candidate !== listener);

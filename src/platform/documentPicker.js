@@ -5,7 +5,7 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import { RuleError } from '../domain/RuleError';
+import { validateFileSize } from '../domain/importFile';
 import { moveToCache, toPath } from './cacheDirectory';
 
 const LOCAL_COPY_NAME = 'import.json';
@@ -30,15 +30,18 @@ export const documentPicker = {
     if (!document) {
       return null;
     }
+    // Copying a mistapped video would fill the cache. A provider may report an unknown size as 0.
+    if (document.size > 0) {
+      validateFileSize(document.size);
+    }
     const [copy] = await keepLocalCopy({
       files: [{ uri: document.uri, fileName: LOCAL_COPY_NAME }],
       destination: 'cachesDirectory',
     });
     if (copy.status === 'error') {
       // Android fails to copy an empty file.
-      throw document.size === 0
-        ? new RuleError('fileEmpty')
-        : new Error(`keepLocalCopy failed: ${copy.copyError}`);
+      validateFileSize(document.size);
+      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
     // The library copies to a random directory, which clearCache does not cover.
     const uri = await moveToCache(toPath(copy.localUri), LOCAL_COPY_NAME);

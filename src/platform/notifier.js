@@ -7,6 +7,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { REMINDER_CHANNEL_ID } from '../constants/notificationChannels';
 import {
   getNextOccurrence,
   isInDueMinute,
@@ -18,20 +19,18 @@ import {
   escapeNotificationText,
 } from './notificationContent';
 
-const CHANNEL_ID = 'reminders';
-
-async function toPermissionStatus({ authorizationStatus, android }) {
+async function toPermissionStatus({ authorizationStatus, android }, channelId) {
   return {
     isGranted:
       authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
-      !(await notifee.isChannelBlocked(CHANNEL_ID)),
+      !(await notifee.isChannelBlocked(channelId)),
     canScheduleExactAlarms:
       android.alarm !== AndroidNotificationSetting.DISABLED,
   };
 }
 
-async function getPermissionStatus() {
-  return toPermissionStatus(await notifee.getNotificationSettings());
+async function getPermissionStatus(channelId = REMINDER_CHANNEL_ID) {
+  return toPermissionStatus(await notifee.getNotificationSettings(), channelId);
 }
 
 // Android silently drops an exact alarm that lacks the permission.
@@ -49,7 +48,7 @@ function buildNotification(notificationId, message) {
     body: escapeNotificationText(message),
     android: {
       ...COMMON_ANDROID_OPTIONS,
-      channelId: CHANNEL_ID,
+      channelId: REMINDER_CHANNEL_ID,
       sound: 'default',
     },
     ios: { sound: 'default' },
@@ -58,7 +57,7 @@ function buildNotification(notificationId, message) {
 
 async function createTriggers(triggers, { time, message }) {
   await notifee.createChannel({
-    id: CHANNEL_ID,
+    id: REMINDER_CHANNEL_ID,
     name: t('notifications.reminderChannel'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
@@ -84,9 +83,10 @@ export const notifier = {
 
   getPermissionStatus,
 
-  async requestPermission() {
+  async requestPermission(channelId = REMINDER_CHANNEL_ID) {
     const { isGranted } = await toPermissionStatus(
       await notifee.requestPermission(),
+      channelId,
     );
     return isGranted;
   },

@@ -1,12 +1,12 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { RUNNING_CHANNEL_ID } from '../constants/notificationChannels';
 import { t } from '../localization/i18n';
 import {
   COMMON_ANDROID_OPTIONS,
   escapeNotificationText,
 } from './notificationContent';
 
-const CHANNEL_ID = 'running';
 const NOTIFICATION_ID = 'running';
 
 export const runningNotifier = {
@@ -14,7 +14,7 @@ export const runningNotifier = {
 
   async show({ title, body, startAt, actions }) {
     await notifee.createChannel({
-      id: CHANNEL_ID,
+      id: RUNNING_CHANNEL_ID,
       name: t('notifications.runningChannel'),
       importance: AndroidImportance.LOW,
       vibration: false,
@@ -26,7 +26,7 @@ export const runningNotifier = {
       body: escapeNotificationText(body),
       android: {
         ...COMMON_ANDROID_OPTIONS,
-        channelId: CHANNEL_ID,
+        channelId: RUNNING_CHANNEL_ID,
         // Android 7 has no channels.
         importance: AndroidImportance.LOW,
         ongoing: true,

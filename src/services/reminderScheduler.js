@@ -1,8 +1,4 @@
 import { Mutex } from 'async-mutex';
-import {
-  getDeviceState,
-  setDeviceState,
-} from '../database/deviceStateRepository';
 import { listReminders, updateReminder } from '../database/reminderRepository';
 import { isPossiblyOverdue, isScheduled } from '../domain/reminderTriggers';
 
@@ -12,6 +8,9 @@ import { isPossiblyOverdue, isScheduled } from '../domain/reminderTriggers';
  */
 export function createReminderScheduler(store, notifier) {
   const mutex = new Mutex();
+  // The { utcOffset, isExact } under which this process created the triggers. A new process
+  // replaces them all, since a force-stop may have ended the last one.
+  let triggerConditions = null;
 
   async function cancelTriggers(notificationIds) {
     if (notificationIds.length > 0) {
@@ -60,35 +59,27 @@ export function createReminderScheduler(store, notifier) {
     await cancelTriggers([...scheduledIds].filter(id => !ownedIds.has(id)));
 
     const permission = await notifier.getPermissionStatus();
-    if (!permission.isGranted) {
+    const enabledReminders = reminders.filter(reminder => reminder.enabled);
+    if (!permission.isGranted && enabledReminders.length > 0) {
       return;
     }
     const conditions = {
       utcOffset: -new Date().getTimezoneOffset(),
       isExact: permission.canScheduleExactAlarms,
     };
-    // The conditions under which the existing triggers were created.
-    const { triggerConditions } = await store.read(getDeviceState);
-    const { utcOffset, isExact } = triggerConditions ?? conditions;
 
     // Replacing an overdue alarm would skip its occurrence.
     const isAwaitingDelivery = reminder =>
-      utcOffset === conditions.utcOffset &&
+      triggerConditions?.utcOffset === conditions.utcOffset &&
       isScheduled(reminder, scheduledIds) &&
-      isPossiblyOverdue(reminder, isExact, Date.now());
-    const enabledReminders = reminders.filter(reminder => reminder.enabled);
+      isPossiblyOverdue(reminder, triggerConditions.isExact, Date.now());
     const replaceableReminders = enabledReminders.filter(
       reminder => !isAwaitingDelivery(reminder),
     );
     await rescheduleReminders(replaceableReminders);
 
-    if (
-      replaceableReminders.length === enabledReminders.length &&
-      JSON.stringify(conditions) !== JSON.stringify(triggerConditions)
-    ) {
-      await store.write(['deviceState'], connection =>
-        setDeviceState(connection, 'triggerConditions', conditions),
-      );
+    if (replaceableReminders.length === enabledReminders.length) {
+      triggerConditions = conditions;
     }
   }
 

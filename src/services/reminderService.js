@@ -86,11 +86,11 @@ export function createReminderService(store, notifier, scheduler) {
     await writeOrRestore([], connection => deleteReminder(connection, id));
   }
 
-  async function readStatus() {
+  async function readStatus(channelId) {
     const reminders = await store.read(listReminders);
     const scheduledIds = new Set(await notifier.getScheduledIds());
     return {
-      ...(await notifier.getPermissionStatus()),
+      ...(await notifier.getPermissionStatus(channelId)),
       unscheduledIds: reminders
         .filter(
           reminder => reminder.enabled && !isScheduled(reminder, scheduledIds),
@@ -103,7 +103,7 @@ export function createReminderService(store, notifier, scheduler) {
     list: () => store.read(listReminders),
 
     /** Resolves to { isGranted, canScheduleExactAlarms, unscheduledIds }; the last are ids of enabled reminders. */
-    getStatus: () => scheduler.runExclusive(readStatus),
+    getStatus: channelId => scheduler.runExclusive(() => readStatus(channelId)),
 
     /**
      * draft is { id, fields }: the changed fields, or, without id, all fields of a new reminder.

@@ -1,3 +1,4 @@
+import { RUNNING_CHANNEL_ID } from '../constants/notificationChannels';
 import { setDeviceState } from '../database/deviceStateRepository';
 import { RuleError } from '../domain/RuleError';
 import {
@@ -63,7 +64,7 @@ export function createRunningNotificationService({
   }
 
   async function setEnabled(isEnabled) {
-    if (isEnabled && !(await notifier.requestPermission())) {
+    if (isEnabled && !(await notifier.requestPermission(RUNNING_CHANNEL_ID))) {
       throw new RuleError('notificationsDenied');
     }
     await store.write(['deviceState'], connection =>

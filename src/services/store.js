@@ -2,7 +2,8 @@ import { createEmitter } from './emitter';
 
 /**
  * The services' one way to the database. Every commit is announced as { tableNames, result },
- * which refreshes the screens, the widget and the undo state.
+ * which refreshes the screens, the widget, the undo state and the suggestion cache. The result of a
+ * write to entries is null if nothing changed, and has `after` only if it is the exact change.
  * Table names: 'activities', 'entries', 'reminders', 'settings', 'deviceState'.
  */
 export function createStore(database) {
@@ -10,7 +11,7 @@ export function createStore(database) {
   return {
     read: database.withConnection,
     write: (tableNames, operation) =>
-      database.transaction(operation, result =>
+      database.runTransaction(operation, result =>
         commits.emit({ tableNames, result }),
       ),
     subscribe: commits.subscribe,

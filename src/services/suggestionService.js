@@ -15,7 +15,7 @@ export function createSuggestionService(store) {
   let cache = null;
 
   store.subscribe(({ tableNames, result }) => {
-    if (tableNames.includes('entries')) {
+    if (tableNames.includes('entries') && result !== null) {
       const isChange = Boolean(result?.after);
       cache =
         cache && isChange

@@ -25,7 +25,7 @@ export function createTimeZoneService(store, systemTimeZone) {
   }
 
   /** Reloads the runtime if its UTC offset is not the system's: once per change, and not while locked. */
-  async function synchronize() {
+  async function synchronizeZone() {
     const systemOffset = await systemTimeZone.getUtcOffsetMinutes();
     const { reloadedUtcOffset } = await store.read(getDeviceState);
     const isStale = systemOffset + new Date().getTimezoneOffset() !== 0;
@@ -48,10 +48,10 @@ export function createTimeZoneService(store, systemTimeZone) {
     return async () => {
       lockCount -= 1;
       if (lockCount === 0 && isReloadDeferred) {
-        await synchronize();
+        await synchronizeZone();
       }
     };
   }
 
-  return { synchronize, lockReload };
+  return { synchronizeZone, lockReload };
 }

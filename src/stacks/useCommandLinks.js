@@ -25,7 +25,7 @@ export function useCommandLinks(runCommand) {
       }
     }
 
-    return deepLinks.subscribe(url => {
+    function handleLink(url) {
       const command = parseCommandLink(url);
       if (command) {
         runCommand(command);
@@ -33,6 +33,10 @@ export function useCommandLinks(runCommand) {
       } else {
         showErrorToast(new RuleError('invalidLink'));
       }
-    });
+    }
+
+    return deepLinks.subscribe(handleLink, error =>
+      showErrorToast(error, 'errors.linkFailed'),
+    );
   }, [deepLinks, navigation, runCommand, services]);
 }

@@ -13,7 +13,7 @@ import {
 
 function insertInNewDatabase(entries) {
   const database = createDatabase(createFakePlatform().databaseDriver);
-  return database.transaction(connection =>
+  return database.runTransaction(connection =>
     insertEntries(connection, entries.map(buildEntry)),
   );
 }
@@ -124,14 +124,14 @@ test('writes nothing to a file that is no database', async () => {
 test('discards a transaction whose ROLLBACK fails', async () => {
   const { platform } = await launchServices();
   const database = createDatabase(platform.databaseDriver);
-  const failedWrite = database.transaction(async connection => {
+  const failedWrite = database.runTransaction(async connection => {
     await insertEntries(connection, [buildEntry({ start: '08:00' })]);
     platform.sqlite.failMatchingStatement(/ROLLBACK/);
     throw new Error('operation failed');
   });
   await expect(failedWrite).rejects.toThrow('operation failed');
 
-  await database.transaction(connection =>
+  await database.runTransaction(connection =>
     insertEntries(connection, [buildEntry({ start: '09:00' })]),
   );
 

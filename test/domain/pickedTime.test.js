@@ -1,12 +1,12 @@
 import {
   combineDateAndTime,
   keepUnchangedTime,
-  placeTimeInBounds,
+  resolveTimeInBounds,
 } from '../../src/domain/pickedTime';
 import { parseTime } from '../support/builders';
 
-function placeTime(picked, current, minimum, maximum) {
-  return placeTimeInBounds(parseTime(picked), parseTime(current), {
+function resolveTime(picked, current, minimum, maximum) {
+  return resolveTimeInBounds(parseTime(picked), parseTime(current), {
     minimum: parseTime(minimum),
     maximum: parseTime(maximum),
   });
@@ -26,7 +26,7 @@ test('keeps the milliseconds of a time whose minute is picked again', () => {
 
 test('places a time after midnight on the second day of the bounds', () => {
   expect(
-    placeTime(
+    resolveTime(
       '2027-01-13 02:00',
       '2027-01-13 23:00',
       '2027-01-13 22:30',
@@ -36,26 +36,26 @@ test('places a time after midnight on the second day of the bounds', () => {
 });
 
 test('reads 00:00 as the end of a day that the bounds reach', () => {
-  expect(placeTime('00:00', '23:00', '22:00', '2027-01-15 00:00').time).toBe(
+  expect(resolveTime('00:00', '23:00', '22:00', '2027-01-15 00:00').time).toBe(
     parseTime('2027-01-15 00:00'),
   );
 });
 
 test('takes the occurrence nearest to the current time', () => {
-  expect(placeTime('09:00', '08:30', '2027-01-13 08:00', '12:00').time).toBe(
+  expect(resolveTime('09:00', '08:30', '2027-01-13 08:00', '12:00').time).toBe(
     parseTime('09:00'),
   );
 });
 
 test('clamps a time outside the bounds', () => {
-  expect(placeTime('12:00', '09:30', '09:00', '10:00')).toEqual({
+  expect(resolveTime('12:00', '09:30', '09:00', '10:00')).toEqual({
     time: parseTime('10:00'),
     isClamped: true,
   });
 });
 
 test('accepts the minute of a bound that has seconds', () => {
-  expect(placeTime('09:00', '09:30', '09:00:40', '10:00')).toEqual({
+  expect(resolveTime('09:00', '09:30', '09:00:40', '10:00')).toEqual({
     time: parseTime('09:00:40'),
     isClamped: false,
   });

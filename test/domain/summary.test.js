@@ -16,7 +16,7 @@ const sumField = (items, field) =>
   items.reduce((sum, item) => sum + item[field], 0);
 
 /** entries are arguments of buildEntry; the period is the one of kind that contains anchor. */
-function summarize(
+function buildSummary(
   entries,
   { kind = 'day', now = '14:30', anchor = now, weekStartsOn = 1 } = {},
 ) {
@@ -35,7 +35,7 @@ const WORK = { activity: 'Làm việc', start: '09:00', end: '12:00' };
 
 describe('totals', () => {
   test('splits an entry that crosses midnight between its days', () => {
-    const { days } = summarize([NIGHT], { kind: 'week' });
+    const { days } = buildSummary([NIGHT], { kind: 'week' });
 
     expect(days.map(day => day.durationMs / HOUR_MS)).toEqual([
       0, 0, 2, 6, 0, 0, 0,
@@ -43,13 +43,13 @@ describe('totals', () => {
   });
 
   test('counts a running entry up to now', () => {
-    expect(summarize([{ start: '13:00' }]).loggedMs).toBe(90 * MINUTE_MS);
+    expect(buildSummary([{ start: '13:00' }]).loggedMs).toBe(90 * MINUTE_MS);
   });
 
   test('leaves 50 hours unlogged on Wednesday noon with 10 hours logged', () => {
     const entry = { start: '2027-01-11 08:00', end: '2027-01-11 18:00' };
 
-    const summary = summarize([entry], {
+    const summary = buildSummary([entry], {
       kind: 'week',
       now: '2027-01-13 12:00',
     });
@@ -65,7 +65,7 @@ describe('totals', () => {
     (weekStartsOn, hours) => {
       const entry = { start: '2027-01-10 22:00', end: '2027-01-11 06:00' };
 
-      const summary = summarize([entry], { kind: 'week', weekStartsOn });
+      const summary = buildSummary([entry], { kind: 'week', weekStartsOn });
 
       expect(summary.loggedMs).toBe(hours * HOUR_MS);
     },
@@ -74,7 +74,7 @@ describe('totals', () => {
   test('keeps a week whole across the turn of the year', () => {
     const entry = { start: '2026-12-31 22:00', end: '2027-01-01 02:00' };
 
-    const summary = summarize([entry], {
+    const summary = buildSummary([entry], {
       kind: 'week',
       anchor: '2027-01-02 12:00',
     });
@@ -91,7 +91,7 @@ describe('totals', () => {
   ])('%s has %i hours in New York', (date, hours) => {
     global.setTimeZone('America/New_York');
 
-    const summary = summarize([{ start: '2026-01-01 00:00' }], {
+    const summary = buildSummary([{ start: '2026-01-01 00:00' }], {
       anchor: `${date} 12:00`,
     });
 
@@ -99,17 +99,17 @@ describe('totals', () => {
   });
 
   test('shows less than 100% while any time is unlogged', () => {
-    expect(summarize([{ start: '00:01' }]).loggedPercent).toBe(99);
+    expect(buildSummary([{ start: '00:01' }]).loggedPercent).toBe(99);
   });
 
   test('shows 0% at the first instant of a day', () => {
-    expect(summarize([], { now: '00:00' }).loggedPercent).toBe(0);
+    expect(buildSummary([], { now: '00:00' }).loggedPercent).toBe(0);
   });
 });
 
 describe('shares', () => {
   test('ranks activities by duration', () => {
-    const { activityShares } = summarize([NIGHT, MEETING, WORK]);
+    const { activityShares } = buildSummary([NIGHT, MEETING, WORK]);
 
     expect(
       activityShares.map(share => [share.activity.name, share.percent]),
@@ -121,7 +121,7 @@ describe('shares', () => {
   });
 
   test('adds up the activities of each group', () => {
-    expect(summarize([NIGHT, MEETING, WORK]).groupShares).toEqual([
+    expect(buildSummary([NIGHT, MEETING, WORK]).groupShares).toEqual([
       { group: 'life', durationMs: 6 * HOUR_MS, percent: 60 },
       { group: 'work', durationMs: 4 * HOUR_MS, percent: 40 },
     ]);
@@ -130,7 +130,7 @@ describe('shares', () => {
 
 describe('weekly trend', () => {
   const getFirstShare = (entries, options) =>
-    summarize(entries, { kind: 'week', ...options }).activityShares[0];
+    buildSummary(entries, { kind: 'week', ...options }).activityShares[0];
   const PREVIOUS_WORK = { start: '2027-01-07 13:30', end: '2027-01-07 18:30' };
 
   test('averages over the days that have started', () => {
@@ -159,7 +159,7 @@ describe('weekly trend', () => {
 });
 
 test("lists an activity's time for each started day", () => {
-  const summary = summarize([NIGHT, WORK], { kind: 'week' });
+  const summary = buildSummary([NIGHT, WORK], { kind: 'week' });
 
   const { days } = summarizeActivity(summary, getPreset('Ngủ').id);
 
@@ -167,7 +167,7 @@ test("lists an activity's time for each started day", () => {
 });
 
 test('positions a segment as fractions of its day', () => {
-  const [day] = summarize([WORK]).days;
+  const [day] = buildSummary([WORK]).days;
 
   expect(listDaySpans(day, getActivity)).toMatchObject([
     { start: 0.375, end: 0.5 },
@@ -182,14 +182,17 @@ describe('recap', () => {
     ['two entries of one group', [MEETING, WORK], ['longestEntry']],
     ['two groups', [NIGHT, WORK], ['groups', 'longestEntry']],
   ])('chooses the cards for %s', (description, entries, extraKinds) => {
-    expect(listRecapCardKinds(summarize(entries))).toEqual([
+    expect(listRecapCardKinds(buildSummary(entries))).toEqual([
       ...BASE_KINDS,
       ...extraKinds,
     ]);
   });
 
   test('finds the longest entry after clipping to the period', () => {
-    const { segments } = summarize([NIGHT, { start: '07:00', end: '14:00' }]);
+    const { segments } = buildSummary([
+      NIGHT,
+      { start: '07:00', end: '14:00' },
+    ]);
 
     expect(findLongestSegment(segments).startAt).toBe(parseTime('07:00'));
   });

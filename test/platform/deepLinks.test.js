@@ -119,3 +119,16 @@ test('delivers a link to the newest of two listeners only', async () => {
 
   expect([older.urls, newer.urls]).toEqual([[], [STOP_LINK]]);
 });
+
+test('reports links that cannot be read', async () => {
+  const error = new Error('module failure');
+  jest
+    .spyOn(NativeModules.NhipNgayModule, 'consumePendingLinks')
+    .mockRejectedValueOnce(error);
+  const onError = jest.fn();
+
+  subscriptions.push(deepLinks.subscribe(jest.fn(), onError));
+  await flushPromises();
+
+  expect(onError).toHaveBeenCalledWith(error);
+});

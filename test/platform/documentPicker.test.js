@@ -36,6 +36,19 @@ describe('pickFile', () => {
     expect(await fileSystem.readTextFile(uri)).toBe('{}');
   });
 
+  test('refuses a file over 100 MB without copying it', async () => {
+    nativeDocumentPicker.pick.mockResolvedValue([
+      { uri: 'content://videos/1', name: 'phim.mp4', size: 4e9 },
+    ]);
+    nativeDocumentPicker.keepLocalCopy.mockClear();
+
+    await expect(documentPicker.pickFile()).rejects.toMatchObject({
+      code: 'fileTooLarge',
+    });
+
+    expect(nativeDocumentPicker.keepLocalCopy).not.toHaveBeenCalled();
+  });
+
   test('offers files of every type', async () => {
     await documentPicker.pickFile();
 

@@ -239,6 +239,14 @@ describePlatform('android', () => {
     });
   });
 
+  test('grants the running channel while only reminders are blocked', async () => {
+    nativeNotifee.isChannelBlocked.mockImplementation(
+      async channelId => channelId === 'reminders',
+    );
+
+    expect(await notifier.requestPermission('running')).toBe(true);
+  });
+
   test('opens the exact alarm settings', async () => {
     await notifier.openAlarmSettings();
 

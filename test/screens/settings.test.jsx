@@ -72,6 +72,17 @@ describePlatform('android', () => {
     expect(screen.getByText('Thông báo đang bị tắt')).toBeOnTheScreen();
   });
 
+  test('explains a running channel that is blocked by itself', async () => {
+    const { platform } = await openSettings();
+    platform.notifier.getPermissionStatus.mockImplementation(
+      async channelId => ({ isGranted: channelId !== 'running' }),
+    );
+
+    await press('Thông báo việc đang chạy', 'switch');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/việc đang chạy/);
+  });
+
   test('explains a revoked permission for the running notification', async () => {
     const { platform } = await openSettings();
     await press(SWITCH_NAME, 'switch');

@@ -1,5 +1,9 @@
 import { buildReminder } from '../support/exportFiles';
-import { launchServices, setClock } from '../support/launchServices';
+import {
+  launchServices,
+  setClock,
+  startServices,
+} from '../support/launchServices';
 
 const FIELDS = {
   time: '21:00',
@@ -242,6 +246,15 @@ describe('reconcile', () => {
       expect(notifier.schedule).toHaveBeenCalledTimes(callCount);
     },
   );
+
+  test('replaces an overdue inexact alarm in a new process, as after a force-stop', async () => {
+    const app = await launchWithInexactAlarm();
+    setClock('21:20');
+
+    await startServices(app).reminders.reconcile();
+
+    expect(app.notifier.schedule).toHaveBeenCalledTimes(1);
+  });
 
   test('keeps an overdue inexact alarm after exact alarms were allowed', async () => {
     const { notifier, service } = await launchWithInexactAlarm();

@@ -13,7 +13,7 @@ test('a reload waits for a tap that is being written', async () => {
     tapTile(services, 'Họp');
   });
 
-  services.timeZone.synchronize();
+  services.timeZone.synchronizeZone();
   await jest.runAllTimersAsync();
 
   expect(entriesAtReload).toEqual(['Họp 14:30–']);

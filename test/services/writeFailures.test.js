@@ -1,5 +1,6 @@
 import { getPreset, parseRange, parseTime } from '../support/builders';
 import { tapTile } from '../support/commands';
+import { buildReminder } from '../support/exportFiles';
 import { dumpTables, launchServices } from '../support/launchServices';
 
 const MEETING_ID = getPreset('Họp').id;
@@ -50,6 +51,16 @@ const WRITES = {
   'activity move': services =>
     services.activities.move({ id: 'custom', offset: -1 }),
   'activity delete': services => services.activities.remove('custom'),
+  'new reminder': services =>
+    services.reminders.save({ fields: { ...buildReminder(), time: '12:00' } }),
+  'reminder edit': services =>
+    services.reminders.save({ id: 'reminder', fields: { time: '12:00' } }),
+  'reminder delete': services => services.reminders.remove('reminder'),
+  'delete all': services => services.deletion.deleteAll(),
+  'completed onboarding': services => services.settings.completeOnboarding(),
+  'notification switch': services =>
+    services.runningNotification.setEnabled(true),
+  'foreground record': services => services.logging.recordForegroundTime(),
   'week start change': services => services.settings.setWeekStart(7),
   'section collapse': services => services.settings.toggleGroup('work'),
   'banner dismissal': services =>
@@ -58,6 +69,8 @@ const WRITES = {
 
 async function launchWithLog() {
   const { platform, services } = await launchServices({
+    onboardingDone: false,
+    reminders: [buildReminder({ id: 'reminder' })],
     activities: [{ id: 'custom', name: 'Đón con' }],
     entries: [
       { id: 'deleted', start: '06:00', end: '07:00' },
@@ -65,6 +78,7 @@ async function launchWithLog() {
       { id: 'running', start: '10:00' },
     ],
   });
+  await services.reminders.reconcile();
   const change = await services.entries.remove('deleted');
   await services.status.publish();
   platform.sqlite.statements.length = 0;

@@ -36,7 +36,7 @@ export async function launchServices({
   jest.useFakeTimers({ now: parseTime(now) });
   const platform = createFakePlatform();
   const database = createDatabase(platform.databaseDriver);
-  await database.transaction(async connection => {
+  await database.runTransaction(async connection => {
     await insertActivities(connection, activities.map(buildActivity));
     await insertEntries(connection, entries.map(buildEntry));
     await insertReminders(connection, reminders);

@@ -35,7 +35,7 @@ export default function ActivityEditScreen({ route }) {
   );
   const [isFinished, setIsFinished] = useState(false);
 
-  function finish(messageKey, name) {
+  function finishEditing(messageKey, name) {
     showToast(t(messageKey, { name: normalizeLine(name) }));
     setIsFinished(true);
   }
@@ -44,7 +44,7 @@ export default function ActivityEditScreen({ route }) {
   const action = useMutation({
     mutationFn: ({ write }) => write(),
     onSuccess: (_, { messageKey, name = values.name }) =>
-      finish(messageKey, name),
+      finishEditing(messageKey, name),
   });
   const updateActivity = fields =>
     services.activities.update({
@@ -139,7 +139,7 @@ export default function ActivityEditScreen({ route }) {
                   : 'activities.restored',
               })
             }
-            onDeleted={() => finish('activities.deleted', values.name)}
+            onDeleted={() => finishEditing('activities.deleted', values.name)}
           />
         </>
       )}

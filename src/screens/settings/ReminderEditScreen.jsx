@@ -15,7 +15,7 @@ import DeleteReminderButton from './components/DeleteReminderButton';
 import ReminderNoticeSheet from '../../components/ReminderNoticeSheet';
 import ReminderTimeField from './components/ReminderTimeField';
 import WeekdayPicker from './components/WeekdayPicker';
-import { DEFAULT_REMINDER } from '../../localization/defaultReminder';
+import { DEFAULT_REMINDER } from '../../components/defaultReminder';
 
 /** route.params.reminder is the reminder to edit; without it, the screen adds one. */
 export default function ReminderEditScreen({ route }) {

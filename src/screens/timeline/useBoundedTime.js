@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RuleError } from '../../domain/RuleError';
-import { placeTimeInBounds } from '../../domain/pickedTime';
+import { resolveTimeInBounds } from '../../domain/pickedTime';
 
 /**
  * Keeps picked times within bounds { minimum, maximum }, which Android's picker ignores.
@@ -9,8 +9,8 @@ import { placeTimeInBounds } from '../../domain/pickedTime';
 export function useBoundedTime(bounds) {
   const [boundsError, setBoundsError] = useState(null);
 
-  function placeTime(pickedAt, currentTime) {
-    const { time, isClamped } = placeTimeInBounds(
+  function resolveTime(pickedAt, currentTime) {
+    const { time, isClamped } = resolveTimeInBounds(
       pickedAt,
       currentTime,
       bounds,
@@ -20,7 +20,7 @@ export function useBoundedTime(bounds) {
   }
 
   return {
-    placeTime,
+    resolveTime,
     boundsError,
     clearBoundsError: () => setBoundsError(null),
   };

@@ -17,6 +17,7 @@
         android:maxSdkVersion="28"
         tools:node="replace" />
 
+    <!-- largeHeap: an import holds the whole file in memory as base64. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -24,6 +25,7 @@
         android:fullBackupContent="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:largeHeap="true"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 

@@ -8,7 +8,7 @@ import { useSaveReminder } from '../../../hooks/useSaveReminder';
 import { t } from '../../../localization/i18n';
 import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
 import RowIcon from '../../../components/RowIcon';
-import { DEFAULT_REMINDER } from '../../../localization/defaultReminder';
+import { DEFAULT_REMINDER } from '../../../components/defaultReminder';
 
 export default function OnboardingReminder() {
   const query = useRemindersQuery();

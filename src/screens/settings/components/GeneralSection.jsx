@@ -1,5 +1,6 @@
 import ListCard from '../../../components/ListCard';
 import Section from '../../../components/Section';
+import { RUNNING_CHANNEL_ID } from '../../../constants/notificationChannels';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useDeviceState } from '../../../hooks/coreQueries';
 import { t } from '../../../localization/i18n';
@@ -21,6 +22,7 @@ export default function GeneralSection() {
       </ListCard>
       {isSupported && isRunningNotificationEnabled && (
         <PermissionWarning
+          channelId={RUNNING_CHANNEL_ID}
           blockedMessage={t('settings.runningNotificationBlocked')}
         />
       )}

@@ -4,9 +4,13 @@ import { t } from '../../../localization/i18n';
 import WarningWithAction from './WarningWithAction';
 
 /** Shows blockedMessage without the notification permission, and children with it. */
-export default function PermissionWarning({ blockedMessage, children = null }) {
+export default function PermissionWarning({
+  channelId,
+  blockedMessage,
+  children = null,
+}) {
   const { systemSettings } = usePlatform();
-  const query = useNotificationStatusQuery();
+  const query = useNotificationStatusQuery(channelId);
 
   if (query.isError) {
     return (

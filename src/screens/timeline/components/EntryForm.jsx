@@ -35,7 +35,7 @@ export default function EntryForm({ title, initialEntry }) {
   const isNew = !initialEntry.id;
   const draft = { id: initialEntry.id, fields: isNew ? values : changedFields };
 
-  function finish(change) {
+  function finishEditing(change) {
     // Today confirms in its card, where nothing covers the tiles.
     if (!isOpenedFromToday(navigation)) {
       showChangeToast(change);
@@ -45,7 +45,7 @@ export default function EntryForm({ title, initialEntry }) {
 
   const save = useMutation({
     mutationFn: services.entries.save,
-    onSuccess: finish,
+    onSuccess: finishEditing,
     onError: setError,
   });
 
@@ -101,7 +101,7 @@ export default function EntryForm({ title, initialEntry }) {
           values={values}
           draft={draft}
           onError={setError}
-          onChanged={finish}
+          onChanged={finishEditing}
         />
       )}
     </EditorScreen>

@@ -24,7 +24,7 @@ export default function FillGapSheet({ gap, onClose }) {
   const showChangeToast = useChangeToast();
   const sheetRef = useRef(null);
   const { values, hasChanges, setFields } = useFormValues({ ...gap, note: '' });
-  const { placeTime, boundsError } = useBoundedTime({
+  const { resolveTime, boundsError } = useBoundedTime({
     minimum: gap.startAt,
     maximum: gap.endAt,
   });
@@ -56,7 +56,7 @@ export default function FillGapSheet({ gap, onClose }) {
       onChange: pickedAt =>
         changeFields({
           [name]: keepUnchangedTime(
-            placeTime(pickedAt, values[name]),
+            resolveTime(pickedAt, values[name]),
             gap[name],
           ),
         }),

@@ -23,7 +23,7 @@ const STEP_MS = 5 * MINUTE_MS;
 export default function SplitTimeCard({ entry, bounds, splitAt, onChange }) {
   const { DateTimePicker } = usePlatform();
   const colors = useThemeColors();
-  const { placeTime, boundsError, clearBoundsError } = useBoundedTime(bounds);
+  const { resolveTime, boundsError, clearBoundsError } = useBoundedTime(bounds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { minimum, maximum } = bounds;
 
@@ -72,7 +72,7 @@ export default function SplitTimeCard({ entry, bounds, splitAt, onChange }) {
         <DateTimePicker
           mode="time"
           value={splitAt}
-          onChange={pickedAt => onChange(placeTime(pickedAt, splitAt))}
+          onChange={pickedAt => onChange(resolveTime(pickedAt, splitAt))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

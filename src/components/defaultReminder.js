@@ -1,5 +1,5 @@
 import { ISO_WEEKDAYS } from '../domain/weekdays';
-import { t } from './i18n';
+import { t } from '../localization/i18n';
 
 export const DEFAULT_REMINDER = {
   time: '21:00',
