@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { MINUTE_MS } from '../constants/time';
 import { sumDurations } from '../domain/totals';
@@ -11,7 +12,7 @@ const MIN_SEPARATED_MS = 15 * MINUTE_MS;
 const LABELED_HOURS = [0, 6, 12, 18, 24];
 
 /** A day as a 24-hour bar, with each of segments (see clipEntries) in its activity's color. */
-export default function DayStrip({ dayRange, segments, isOnBrand = false }) {
+function DayStrip({ dayRange, segments, isOnBrand = false }) {
   const getActivity = useActivityLookup();
   const separatorClasses = isOnBrand
     ? 'border-r border-brand'
@@ -61,3 +62,5 @@ export default function DayStrip({ dayRange, segments, isOnBrand = false }) {
     </View>
   );
 }
+
+export default memo(DayStrip);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { getTintColor } from '../constants/theme';
 import { t } from '../localization/i18n';
@@ -8,12 +9,7 @@ import { getEditOnLongPressProps } from './longPressProps';
 
 const MAX_ROW_FONT_SCALE = 1.3;
 
-export default function SuggestionRow({
-  activities,
-  disabled = false,
-  onPress,
-  onEdit,
-}) {
+function SuggestionRow({ activities, disabled = false, onPress, onEdit }) {
   const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
 
   return (
@@ -46,3 +42,5 @@ export default function SuggestionRow({
 }
 
 const styles = StyleSheet.create({ column: { flex: 1 } });
+
+export default memo(SuggestionRow);

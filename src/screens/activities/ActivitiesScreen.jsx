@@ -50,6 +50,7 @@ export default function ActivitiesScreen({ navigation }) {
   return (
     <TabScreen title={t('tabs.Activities')} action={actions}>
       <GroupSections
+        visibleCount={2}
         className="-mt-1.5 gap-1.5"
         activities={activities.filter(activity => !activity.archived)}
         renderActivities={groupActivities => (

@@ -1,4 +1,5 @@
 import { faWandMagicSparkles } from '@fortawesome/free-solid-svg-icons/faWandMagicSparkles';
+import { useDeferredValue } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import QueryFallback from '../../components/QueryFallback';
@@ -23,6 +24,8 @@ export default function SummaryScreen({ navigation }) {
     useSelectedPeriod(now);
   const { query, summary } = useSummary(period, now);
   const hasEntries = summary !== null && !summary.isEmpty;
+  // The list lies mostly below the screen's edge, so the chart is painted first.
+  const listSummary = useDeferredValue(hasEntries ? summary : null);
 
   return (
     <TabScreen
@@ -59,7 +62,7 @@ export default function SummaryScreen({ navigation }) {
         {hasEntries && <PeriodTotals summary={summary} />}
       </Card>
       {hasEntries && <GroupShareCard groupShares={summary.groupShares} />}
-      {hasEntries && <ActivityShareList summary={summary} />}
+      {hasEntries && listSummary && <ActivityShareList summary={listSummary} />}
       {summary?.isEmpty && <EmptySummary summary={summary} />}
       {!summary && <QueryFallback query={query} />}
     </TabScreen>

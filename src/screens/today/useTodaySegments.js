@@ -1,16 +1,17 @@
+import { useMemo } from 'react';
 import { getDayRange } from '../../domain/periods';
 import { clipEntries } from '../../domain/totals';
 import { useEntriesInRange } from '../../hooks/useEntriesInRange';
 import { useNow } from '../../hooks/useNow';
 
-/** Returns today's range, and its segments (see clipEntries), which are null until they load. */
+/** Returns { now, dayRange, segments, isLoaded } for today; see clipEntries. */
 export function useTodaySegments() {
   const now = useNow();
-  const dayRange = getDayRange(now);
-  const { data: entries } = useEntriesInRange(dayRange);
-  return {
-    now,
-    dayRange,
-    segments: entries ? clipEntries(entries, dayRange, now) : null,
-  };
+  const { data: entries } = useEntriesInRange(getDayRange(now));
+
+  return useMemo(() => {
+    const dayRange = getDayRange(now);
+    const segments = clipEntries(entries ?? [], dayRange, now);
+    return { now, dayRange, segments, isLoaded: entries !== undefined };
+  }, [entries, now]);
 }

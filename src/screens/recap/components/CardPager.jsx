@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PAGE_MARGIN } from '../../../constants/theme';
 import { usePlatform } from '../../../context/PlatformContext';
+import { useFirstPaintItems } from '../../../hooks/useFirstPaintItems';
 import { CARD_SIZE } from '../cardLayout';
 import GroupsCard from './GroupsCard';
 import LongestEntryCard from './LongestEntryCard';
@@ -21,6 +22,7 @@ const CARD_COMPONENTS = {
 /** Fills the available space with a page for each of cards, a list of { kind, viewRef }. */
 export default function CardPager({ summary, cards, pageIndex, pagerProps }) {
   const { PagerView } = usePlatform();
+  const paintedCards = useFirstPaintItems(cards, 1);
   const [scale, setScale] = useState(null);
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -45,7 +47,9 @@ export default function CardPager({ summary, cards, pageIndex, pagerProps }) {
               className="flex-1 items-center justify-center"
             >
               <ScaledCard scale={scale} viewRef={viewRef}>
-                <CardComponent summary={summary} />
+                {index < paintedCards.length && (
+                  <CardComponent summary={summary} />
+                )}
               </ScaledCard>
             </View>
           );

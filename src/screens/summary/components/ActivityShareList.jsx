@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import AppText from '../../../components/AppText';
 import ListCard from '../../../components/ListCard';
 import { t } from '../../../localization/i18n';
 import ActivityShareRow from './ActivityShareRow';
 
-export default function ActivityShareList({ summary }) {
+function ActivityShareList({ summary }) {
   const navigation = useNavigation();
   const { period, activityShares, isCurrent } = summary;
   const hasComparison = activityShares[0].changeMs !== null;
@@ -38,3 +39,5 @@ export default function ActivityShareList({ summary }) {
     </>
   );
 }
+
+export default memo(ActivityShareList);

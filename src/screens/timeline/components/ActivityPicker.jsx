@@ -90,6 +90,7 @@ export default function ActivityPicker({
       </View>
       <SuggestionRow activities={suggestions} onPress={onSelect} />
       <GroupSections
+        visibleCount={1}
         activities={activities}
         renderActivities={renderGrid}
         {...collapseProps}

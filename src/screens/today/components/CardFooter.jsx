@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { getLateStartDeadline } from '../../../domain/lateStart';
 import { useIsBefore } from '../../../hooks/useIsBefore';
@@ -8,8 +9,9 @@ import TodayStrip from './TodayStrip';
 /** After a tap: its message if it has one, then the late-start choices. Otherwise the day's strip. */
 export default function CardFooter({ runningEntry, recentChange }) {
   const isMessageVisible = runningEntry !== null && recentChange?.isMessageNew;
-  const isLateStartOffered = useIsBefore(
-    runningEntry ? getLateStartDeadline(runningEntry) : 0,
+  // After a tap, the rest of the card is painted first.
+  const isLateStartOffered = useDeferredValue(
+    useIsBefore(runningEntry ? getLateStartDeadline(runningEntry) : 0),
   );
 
   return (

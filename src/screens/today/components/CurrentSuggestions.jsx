@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import SuggestionRow from '../../../components/SuggestionRow';
@@ -7,7 +8,8 @@ import { t } from '../../../localization/i18n';
 import { useIsJustChanged } from '../useIsJustChanged';
 
 export default function CurrentSuggestions({ onPress, onEdit }) {
-  const activities = useSuggestions(useNow());
+  // After a tap, the running card is painted first.
+  const activities = useDeferredValue(useSuggestions(useNow()));
   const isDisabled = useIsJustChanged(
     activities.map(activity => activity.id).join(),
   );

@@ -49,6 +49,7 @@ function TileBoard() {
     <View className="-mt-1 gap-1.5">
       <CurrentSuggestions onPress={toggleActivity} onEdit={editActivity} />
       <GroupSections
+        visibleCount={4}
         activities={activities}
         collapsedGroups={collapsedGroups}
         onToggleGroup={group =>

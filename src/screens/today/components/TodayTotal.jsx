@@ -6,8 +6,8 @@ import { CARD_FONT_SCALE } from '../cardLayout';
 import { useTodaySegments } from '../useTodaySegments';
 
 export default function TodayTotal() {
-  const { now, dayRange, segments } = useTodaySegments();
-  if (!segments) {
+  const { now, dayRange, segments, isLoaded } = useTodaySegments();
+  if (!isLoaded) {
     return null;
   }
   const { loggedMs } = getDisplayTotals(segments, dayRange, now);
