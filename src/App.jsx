@@ -7,6 +7,7 @@ import ToastHost from './components/ToastHost';
 import { PlatformContext } from './context/PlatformContext';
 import QueryProvider from './context/QueryProvider';
 import { ServicesContext } from './context/ServicesContext';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from './context/ThemeContext';
 import { t } from './localization/i18n';
 import LaunchGate from './stacks/LaunchGate';
 import Navigation from './stacks/Navigation';
@@ -27,19 +28,21 @@ export default function App({ platform, services }) {
   return (
     <PlatformContext value={platform}>
       <ServicesContext value={services}>
-        <GestureHandlerRootView style={styles.root}>
-          <SafeAreaProvider>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary fallbackRender={renderErrorScreen}>
-              <QueryProvider>
-                <LaunchGate>
-                  <Navigation />
-                </LaunchGate>
-              </QueryProvider>
-            </ErrorBoundary>
-            <ToastHost />
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+          <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <ErrorBoundary fallbackRender={renderErrorScreen}>
+                <QueryProvider>
+                  <LaunchGate>
+                    <Navigation />
+                  </LaunchGate>
+                </QueryProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ThemeContext>
       </ServicesContext>
     </PlatformContext>
   );

@@ -1,5 +1,5 @@
 import { ActivityIndicator, Pressable } from 'react-native';
-import { useThemeColors } from '../hooks/useThemeColors';
+import { useThemeColors } from '../context/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
 

@@ -1,6 +1,6 @@
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
 import { memo } from 'react';
-import { useThemeColors } from '../hooks/useThemeColors';
+import { useThemeColors } from '../context/ThemeContext';
 
 /** A Font Awesome icon in the color token tone, or in an explicit color. */
 function Icon({ icon, size = 16, tone = 'text', color }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useThemeColors } from '../context/ThemeContext';
 import { useIsBefore } from '../hooks/useIsBefore';
-import { useThemeColors } from '../hooks/useThemeColors';
 import { t } from '../localization/i18n';
 
 // Most reads end within a frame, and a spinner that brief would only flicker.

@@ -3,8 +3,8 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { RADII } from '../constants/theme';
+import { useThemeColors } from '../context/ThemeContext';
 import { useReloadLock } from '../hooks/useReloadLock';
-import { useThemeColors } from '../hooks/useThemeColors';
 import DiscardQuestion from './DiscardQuestion';
 import SheetHeader from './SheetHeader';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
+import { useThemeColors } from '../context/ThemeContext';
 import { countCodePoints } from '../domain/text';
-import { useThemeColors } from '../hooks/useThemeColors';
 import AppText from './AppText';
 
 function getBorderClass(isInvalid, isFocused) {

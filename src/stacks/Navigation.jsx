@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { usePlatform } from '../context/PlatformContext';
+import { useThemeColors } from '../context/ThemeContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
-import { useThemeColors } from '../hooks/useThemeColors';
 import CommandProvider from './CommandProvider';
 import RootStack from './RootStack';
 

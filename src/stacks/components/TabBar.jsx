@@ -4,8 +4,8 @@ import Icon from '../../components/Icon';
 import SpringPressable from '../../components/SpringPressable';
 import { SHADOWS, TAB_BAR_HEIGHT } from '../../constants/theme';
 import { usePlatform } from '../../context/PlatformContext';
+import { useThemeColors } from '../../context/ThemeContext';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
-import { useThemeColors } from '../../hooks/useThemeColors';
 import { t } from '../../localization/i18n';
 import TabButton from './TabButton';
 

@@ -1,12 +1,12 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
+import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
 import Toggle from '../../../components/Toggle';
 import { showErrorToast } from '../../../components/toasts';
 import { useRemindersQuery } from '../../../hooks/reminderQueries';
 import { useSaveReminder } from '../../../hooks/useSaveReminder';
 import { t } from '../../../localization/i18n';
-import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
 import RowIcon from '../../../components/RowIcon';
 import { DEFAULT_REMINDER } from '../../../components/defaultReminder';
 

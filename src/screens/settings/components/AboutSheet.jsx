@@ -4,9 +4,9 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
+import RowIcon from '../../../components/RowIcon';
 import Sheet from '../../../components/Sheet';
 import { t } from '../../../localization/i18n';
-import RowIcon from '../../../components/RowIcon';
 
 const ROWS = [
   { icon: faLock, titleKey: 'privacy', captionKey: 'summary' },

@@ -5,6 +5,7 @@ import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useState } from 'react';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
+import RowIcon from '../../../components/RowIcon';
 import Section from '../../../components/Section';
 import { showErrorToast, showToast } from '../../../components/toasts';
 import { useServices } from '../../../context/ServicesContext';
@@ -13,7 +14,6 @@ import { t } from '../../../localization/i18n';
 import DeleteAllSheet from './DeleteAllSheet';
 import ImportSheet from './ImportSheet';
 import RefusedFileSheet from './RefusedFileSheet';
-import RowIcon from '../../../components/RowIcon';
 import TaskRow from './TaskRow';
 
 function showExportError(error) {

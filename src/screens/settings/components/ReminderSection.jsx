@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import QueryFallback from '../../../components/QueryFallback';
+import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
 import Section from '../../../components/Section';
 import { showErrorToast } from '../../../components/toasts';
 import { useRemindersQuery } from '../../../hooks/reminderQueries';
 import { useSaveReminder } from '../../../hooks/useSaveReminder';
 import { t } from '../../../localization/i18n';
-import ReminderNoticeSheet from '../../../components/ReminderNoticeSheet';
+import RowIcon from '../../../components/RowIcon';
 import ReminderRow from './ReminderRow';
 import ReminderWarning from './ReminderWarning';
-import RowIcon from '../../../components/RowIcon';
 
 export default function ReminderSection() {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { useState } from 'react';
 import ListRow from '../../../components/ListRow';
+import NotificationPermissionSheet from '../../../components/NotificationPermissionSheet';
 import Toggle from '../../../components/Toggle';
 import { showErrorToast } from '../../../components/toasts';
 import { useServices } from '../../../context/ServicesContext';
 import { t } from '../../../localization/i18n';
-import NotificationPermissionSheet from '../../../components/NotificationPermissionSheet';
 import RowIcon from '../../../components/RowIcon';
 
 export default function RunningNotificationRow({ isOn }) {

@@ -2,9 +2,9 @@ import { faCalendarWeek } from '@fortawesome/free-solid-svg-icons/faCalendarWeek
 import { useState } from 'react';
 import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
+import RowIcon from '../../../components/RowIcon';
 import { useSettings } from '../../../hooks/coreQueries';
 import { t } from '../../../localization/i18n';
-import RowIcon from '../../../components/RowIcon';
 import WeekStartSheet from './WeekStartSheet';
 
 export default function WeekStartRow() {

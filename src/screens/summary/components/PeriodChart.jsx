@@ -4,8 +4,8 @@ import AppText from '../../../components/AppText';
 import DayRing from '../../../components/DayRing';
 import WeekChart from '../../../components/WeekChart';
 import { PAGE_MARGIN } from '../../../constants/theme';
+import { useThemeColors } from '../../../context/ThemeContext';
 import { useActivityLookup } from '../../../hooks/coreQueries';
-import { useThemeColors } from '../../../hooks/useThemeColors';
 import {
   formatDayChart,
   formatPercent,

@@ -7,8 +7,8 @@ import Card from '../../../components/Card';
 import ErrorMessage from '../../../components/ErrorMessage';
 import { MINUTE_MS } from '../../../constants/time';
 import { usePlatform } from '../../../context/PlatformContext';
+import { useThemeColors } from '../../../context/ThemeContext';
 import { clamp } from '../../../domain/numbers';
-import { useThemeColors } from '../../../hooks/useThemeColors';
 import { formatEndTime, formatTime } from '../../../localization/formatDates';
 import {
   formatDuration,
