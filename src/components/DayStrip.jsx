@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { MINUTE_MS } from '../constants/time';
+import { AXIS_HOURS, MINUTE_MS } from '../constants/time';
 import { sumDurations } from '../domain/totals';
 import { useActivityLookup } from '../hooks/coreQueries';
 import { formatDuration } from '../localization/formatDurations';
@@ -9,7 +9,6 @@ import AppText from './AppText';
 
 // A separator would hide most of a shorter segment.
 const MIN_SEPARATED_MS = 15 * MINUTE_MS;
-const LABELED_HOURS = [0, 6, 12, 18, 24];
 
 /** A day as a 24-hour bar, with each of segments (see clipEntries) in its activity's color. */
 function DayStrip({ dayRange, segments, isOnBrand = false }) {
@@ -48,7 +47,7 @@ function DayStrip({ dayRange, segments, isOnBrand = false }) {
         ))}
       </View>
       <View className="mt-1 flex-row justify-between">
-        {LABELED_HOURS.map(hour => (
+        {AXIS_HOURS.map(hour => (
           <AppText
             key={hour}
             variant="micro"

@@ -1,10 +1,9 @@
 import { Pressable, View } from 'react-native';
+import { AXIS_HOURS } from '../constants/time';
 import { formatShortWeekday } from '../localization/formatDates';
 import { formatDayTotal } from '../localization/formatSummary';
 import { t } from '../localization/i18n';
 import WeekColumns from './WeekColumns';
-
-const LABELED_HOURS = [0, 6, 12, 18, 24];
 
 /**
  * The days of summary as 24-hour columns. axisSize is the part of width and height that the hour and
@@ -29,7 +28,7 @@ export default function WeekChart({
         className="justify-between"
         style={{ width: axisSize, height: columnHeight }}
       >
-        {LABELED_HOURS.map(hour => (
+        {AXIS_HOURS.map(hour => (
           <LabelText key={hour}>{t('dates.hourLabel', { hour })}</LabelText>
         ))}
       </View>

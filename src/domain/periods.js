@@ -34,3 +34,8 @@ export function listDayRanges(range) {
   }
   return dayRanges;
 }
+
+/** Returns the local zone's offset at timestamp, in minutes east of UTC. */
+export function getUtcOffset(timestamp) {
+  return -new Date(timestamp).getTimezoneOffset();
+}

@@ -42,9 +42,11 @@ async function planDraft(
  * entry with that id, or, without id, all fields of a new entry.
  */
 export function createEntryService(store, entryWriter) {
+  const listInRange = range =>
+    store.read(connection => listEntriesInRange(connection, range));
+
   return {
-    listInRange: range =>
-      store.read(connection => listEntriesInRange(connection, range)),
+    listInRange,
 
     /** Resolves to the last two entries and the change that can be undone, or null. */
     getLatest: () =>
@@ -56,9 +58,7 @@ export function createEntryService(store, entryWriter) {
     /** Resolves to the fields with which a new entry on the day of dayAt is prefilled. */
     async getNewEntry(dayAt) {
       const dayRange = getDayRange(dayAt);
-      const entries = await store.read(connection =>
-        listEntriesInRange(connection, dayRange),
-      );
+      const entries = await listInRange(dayRange);
       return {
         activityId: null,
         note: '',

@@ -79,7 +79,7 @@ export function createEntryWriter(store) {
         throw new RuleError('undoUnavailable');
       }
       await replaceEntries(connection, change.after, change.before);
-      return { kind: 'undo', before: change.after, after: change.before };
+      return { before: change.after, after: change.before };
     });
   }
 

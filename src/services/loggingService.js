@@ -10,6 +10,7 @@ import { findRunningEntry } from '../domain/entries';
 import { isOverdue } from '../domain/forgottenTimer';
 import { planLateStart } from '../domain/lateStart';
 import { planCommand, planStopAt } from '../domain/logging';
+import { writeDeviceState } from './store';
 
 async function validateLinkedActivity(connection, activityId) {
   const activity = await findActivity(connection, activityId);
@@ -51,9 +52,7 @@ export function createLoggingService(store, entryWriter) {
   }
 
   function dismissForgottenTimer(entryId) {
-    return store.write(['deviceState'], connection =>
-      setDeviceState(connection, 'dismissedEntryId', entryId),
-    );
+    return writeDeviceState(store, 'dismissedEntryId', entryId);
   }
 
   /** Keeps the last foreground time within the running entry's first 16 hours. */

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { listReminders, updateReminder } from '../database/reminderRepository';
+import { getUtcOffset } from '../domain/periods';
 import { isPossiblyOverdue, isScheduled } from '../domain/reminderTriggers';
 
 /**
@@ -64,7 +65,7 @@ export function createReminderScheduler(store, notifier) {
       return;
     }
     const conditions = {
-      utcOffset: -new Date().getTimezoneOffset(),
+      utcOffset: getUtcOffset(Date.now()),
       isExact: permission.canScheduleExactAlarms,
     };
 

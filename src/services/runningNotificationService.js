@@ -1,5 +1,4 @@
 import { RUNNING_CHANNEL_ID } from '../constants/notificationChannels';
-import { setDeviceState } from '../database/deviceStateRepository';
 import { RuleError } from '../domain/RuleError';
 import {
   STOP_LINK,
@@ -9,6 +8,7 @@ import {
 import { formatTime } from '../localization/formatDates';
 import { t } from '../localization/i18n';
 import { createEmitter } from './emitter';
+import { writeDeviceState } from './store';
 
 /** Android's ongoing notification. Its action ids are command links. */
 export function createRunningNotificationService({
@@ -67,9 +67,7 @@ export function createRunningNotificationService({
     if (isEnabled && !(await notifier.requestPermission(RUNNING_CHANNEL_ID))) {
       throw new RuleError('notificationsDenied');
     }
-    await store.write(['deviceState'], connection =>
-      setDeviceState(connection, 'isRunningNotificationEnabled', isEnabled),
-    );
+    await writeDeviceState(store, 'isRunningNotificationEnabled', isEnabled);
     await publishStatus();
   }
 

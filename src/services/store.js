@@ -1,3 +1,4 @@
+import { setDeviceState } from '../database/deviceStateRepository';
 import { createEmitter } from './emitter';
 
 /**
@@ -21,4 +22,10 @@ export function createStore(database) {
 /** True if a commit changed entries or activities. */
 export function isLogCommit({ tableNames }) {
   return tableNames.includes('entries') || tableNames.includes('activities');
+}
+
+export function writeDeviceState(store, name, value) {
+  return store.write(['deviceState'], connection =>
+    setDeviceState(connection, name, value),
+  );
 }

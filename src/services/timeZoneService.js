@@ -1,7 +1,6 @@
-import {
-  getDeviceState,
-  setDeviceState,
-} from '../database/deviceStateRepository';
+import { getDeviceState } from '../database/deviceStateRepository';
+import { getUtcOffset } from '../domain/periods';
+import { writeDeviceState } from './store';
 
 const RELOAD_TIMEOUT_MS = 3000;
 
@@ -11,9 +10,7 @@ export function createTimeZoneService(store, systemTimeZone) {
   let isReloadDeferred = false;
 
   function storeReloadedOffset(utcOffset) {
-    return store.write(['deviceState'], connection =>
-      setDeviceState(connection, 'reloadedUtcOffset', utcOffset),
-    );
+    return writeDeviceState(store, 'reloadedUtcOffset', utcOffset);
   }
 
   /** Holds the database from the last queued write until the runtime stops, so that no transaction is cut off. */
@@ -28,7 +25,7 @@ export function createTimeZoneService(store, systemTimeZone) {
   async function synchronizeZone() {
     const systemOffset = await systemTimeZone.getUtcOffsetMinutes();
     const { reloadedUtcOffset } = await store.read(getDeviceState);
-    const isStale = systemOffset + new Date().getTimezoneOffset() !== 0;
+    const isStale = systemOffset !== getUtcOffset(Date.now());
     if (!isStale) {
       if (reloadedUtcOffset !== null) {
         await storeReloadedOffset(null);

@@ -6,12 +6,9 @@ import {
   pressInSheet,
   renderApp,
   typeText,
+  reopenApp,
 } from '../support/renderApp';
-import {
-  getSwitch,
-  openSettings,
-  returnToForeground,
-} from '../support/settingsScreen';
+import { getSwitch, openSettings } from '../support/settingsScreen';
 
 const SWITCH_NAME = 'Nhắc nhở lúc 21:00';
 const PERMISSION_TITLE = 'Thông báo đang bị tắt';
@@ -83,10 +80,10 @@ describe('list', () => {
 
     notifier.isPermissionGranted = false;
     notifier.scheduled.clear();
-    await returnToForeground();
+    await reopenApp();
     expect(screen.getByText(/nhắc nhở sẽ không hiện/)).toBeOnTheScreen();
     notifier.isPermissionGranted = true;
-    await returnToForeground();
+    await reopenApp();
 
     expect(screen.queryByText(/nhắc nhở sẽ không hiện/)).toBeNull();
     expect(notifier.scheduled.size).toBe(1);
@@ -97,7 +94,7 @@ describe('list', () => {
     notifier.scheduled.clear();
     notifier.schedule.mockRejectedValueOnce(new Error('Notifier failure'));
 
-    await returnToForeground();
+    await reopenApp();
     expect(screen.getByText(/nhắc nhở lúc 21:00\.$/)).toBeOnTheScreen();
     await press('Thử lại');
 
@@ -110,7 +107,7 @@ describe('list', () => {
       new Error('Notifier failure'),
     );
 
-    await returnToForeground();
+    await reopenApp();
 
     expect(screen.getByText(/^Chưa kiểm tra được quyền/)).toBeOnTheScreen();
   });

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { describePlatform } from '../setup/describePlatform';
-import { press, waitForSheetClose } from '../support/renderApp';
-import {
-  getSwitch,
-  openSettings,
-  returnToForeground,
-} from '../support/settingsScreen';
+import { press, waitForSheetClose, reopenApp } from '../support/renderApp';
+import { getSwitch, openSettings } from '../support/settingsScreen';
 
 const SWITCH_NAME = 'Thông báo việc đang chạy';
 
@@ -88,7 +84,7 @@ describePlatform('android', () => {
     await press(SWITCH_NAME, 'switch');
 
     platform.notifier.isPermissionGranted = false;
-    await returnToForeground();
+    await reopenApp();
 
     expect(screen.getByText(/việc đang chạy sẽ không hiện/)).toBeOnTheScreen();
   });

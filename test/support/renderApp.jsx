@@ -66,11 +66,13 @@ export async function pickTime(name, time) {
   await advanceTime();
 }
 
-/** Sends the app to the background, and brings it back at a time that parseTime reads. */
+/** Sends the app to the background, and brings it back: at once, or at a time that parseTime reads. */
 export async function reopenApp(time) {
   await setAppState('background');
   await advanceTime();
-  setClock(time);
+  if (time) {
+    setClock(time);
+  }
   await setAppState('active');
   await advanceTime();
 }

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { setAppState } from '../setup/device';
 import { setFileToPick } from './exportFiles';
 import {
   advanceTime,
@@ -43,10 +42,4 @@ export async function deleteAllData() {
 
 export function getSwitch(name) {
   return screen.getByRole('switch', { name });
-}
-
-export async function returnToForeground() {
-  await setAppState('background');
-  await setAppState('active');
-  await advanceTime();
 }
